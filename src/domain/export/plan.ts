@@ -1,0 +1,96 @@
+import type { DestinationId } from '../../types/export';
+import { sortItems } from '../itemQuery';
+import type { ItemView } from '../itemView';
+import { isUploaded } from '../photos';
+import { warns } from './checks';
+import type { Cell, Check, Destination, ExportOptions, Row } from './destination';
+import { ebayDrafts } from './destinations/ebayDrafts';
+import { liveAuctioneers } from './destinations/liveAuctioneers';
+import { spreadsheet, workbook } from './destinations/ownColumns';
+import { shopify } from './destinations/shopify';
+import { createPhotoNamer } from './photoNames';
+
+const DESTINATIONS: Record<DestinationId, (options: ExportOptions, mostPhotos: number) => Destination> = {
+  spreadsheet,
+  workbook,
+  ebay: ebayDrafts,
+  shopify,
+  liveAuctioneers,
+};
+
+export interface Finding extends Pick<Check, 'kind' | 'effect'> {
+  itemIds: string[];
+}
+
+export interface ExportPlan {
+  destination: Destination;
+  /** The rows that will be written, in order. Every item that is not here is in a finding. */
+  rows: Row[];
+  findings: Finding[];
+  withPhotos: boolean;
+}
+
+export function planExport(
+  views: readonly ItemView[],
+  id: DestinationId,
+  options: ExportOptions,
+): ExportPlan {
+  const destination = DESTINATIONS[id](
+    options,
+    views.reduce((most, { photos }) => Math.max(most, photos.length), 0),
+  );
+  const { urlFor, withPhotos } = options;
+  const readsLink = options.photoLinks ? destination.readsLink : null;
+
+  let rows = (destination.sortsByLot ? sortItems(views, 'sku') : views).map((view): Row => ({
+    view,
+    sku: view.item.sku?.trim() ?? '',
+    skuRepeated: false,
+    categoryId: view.item.categoryId ?? options.categoryId ?? '',
+    links:
+      readsLink && urlFor
+        ? view.photos
+            .filter(isUploaded)
+            .map(({ key }) => urlFor(key))
+            .filter(readsLink)
+        : [],
+    photoFiles: [],
+  }));
+
+  const checks = [
+    ...destination.checks,
+    warns('no_link', ({ view, links }) => readsLink && links.length < view.photos.length),
+  ];
+  const findings: Finding[] = [];
+  function run(effect: Check['effect']): void {
+    const failed = new Set<Row>();
+    for (const { kind, fails } of checks.filter((check) => check.effect === effect)) {
+      const found = rows.filter(fails);
+      if (found.length) findings.push({ kind, effect, itemIds: found.map(({ view }) => view.id) });
+      if (effect !== 'warns') found.forEach((row) => failed.add(row));
+    }
+    if (failed.size) rows = rows.filter((row) => !failed.has(row));
+  }
+
+  run('skips');
+  const firstWithSku = new Map<string, Row>();
+  for (const row of rows.filter(({ sku }) => sku)) {
+    const first = firstWithSku.get(row.sku.toLowerCase());
+    if (first) first.skuRepeated = row.skuRepeated = true;
+    else firstWithSku.set(row.sku.toLowerCase(), row);
+  }
+  run('blocks');
+  run('warns');
+
+  const nameFor = createPhotoNamer();
+  if (withPhotos) for (const row of rows) row.photoFiles = nameFor(row.view.item, row.view.photos.length);
+  return { destination, rows, findings, withPhotos };
+}
+
+/** The lines of the table that one item becomes. */
+export function linesOf({ columns, furtherRows }: Destination, row: Row): Cell[][] {
+  const own = columns.map((column) => column.value(row));
+  return furtherRows
+    ? [own, ...furtherRows(row).map((cells) => columns.map(({ header }) => cells[header] ?? null))]
+    : [own];
+}

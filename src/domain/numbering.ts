@@ -1,0 +1,15 @@
+import type { Batch } from '../types/records';
+
+export type Numbering = Pick<Batch, 'skuPrefix' | 'skuNext' | 'skuDigits'>;
+
+/** The SKU of the item that is `offset` places after the next one, or null without numbering. */
+export function skuAt({ skuPrefix, skuNext, skuDigits }: Numbering, offset: number): string | null {
+  return skuNext === null ? null : (skuPrefix ?? '') + String(skuNext + offset).padStart(skuDigits ?? 0, '0');
+}
+
+/** Leading zeros in the typed number set the width: 0041 is followed by 0042. */
+export function parseNumbering(prefix: string, next: string): Numbering | null {
+  const digits = next.normalize('NFKC').trim();
+  if (!/^\d{1,8}$/.test(digits)) return null;
+  return { skuPrefix: prefix.trimStart(), skuNext: Number(digits), skuDigits: digits.length };
+}
