@@ -1,0 +1,150 @@
+import { createStore } from 'zustand';
+import type { Barcode } from '../../domain/barcode';
+import { addQuantity, patch } from '../../domain/changes';
+import { skuAt } from '../../domain/numbering';
+import type { Edit } from '../../types/changes';
+import { newItems, removeItems, twinOf, type Sticky } from '../catalog/itemEdits';
+import type { Signal } from '../device/feedback';
+import type { Picture } from '../photos/imaging';
+import { movePhotos } from '../photos/photoEdits';
+import type { Session } from '../session';
+
+interface Step {
+  itemId: string;
+  barcode: Barcode | null;
+  /** Whether the step made its item, or counted one up. */
+  made: boolean;
+  /** Photos that the item had before this step. */
+  earlierPhotoIds: string[];
+  shot: boolean;
+}
+
+export type ScanRun = ReturnType<typeof createScanRun>;
+
+/** A run of scans and shots into one batch. The last step's item is the one that the shutter serves. */
+export function createScanRun(session: Session, batchId: string) {
+  const { store, catalog, photoIntake } = session;
+  const state = createStore(() => ({ current: undefined as Step | undefined, asking: false }));
+  const steps: Step[] = [];
+  const show = (asking: boolean) => state.setState({ current: steps.at(-1), asking });
+
+  function sticky(): Sticky {
+    const chosen = session.preferences.getState().sticky;
+    if (chosen?.batchId !== batchId) return {};
+    return { condition: chosen.condition ?? catalog.defaults().condition, location: chosen.location || null };
+  }
+
+  function signal(kind: Signal): void {
+    const { beep, vibrate } = session.phonePreferences.getState();
+    if (beep) session.feedback.beep(kind).catch(() => {});
+    if (vibrate) session.feedback.vibrate(kind).catch(() => {});
+  }
+
+  // The seller hears of success only once the change is stored.
+  async function take(
+    itemId: string,
+    barcode: Barcode | null,
+    made: boolean,
+    edits: Edit[],
+  ): Promise<string> {
+    const earlierPhotoIds = catalog.item(itemId)?.photos.map(({ id }) => id) ?? [];
+    const step = { itemId, barcode, made, earlierPhotoIds, shot: false };
+    const stored = store.commit(edits);
+    steps.push(step);
+    show(!made);
+    session.workers.lookups.putFirst(itemId);
+    try {
+      await stored;
+    } catch (error) {
+      steps.splice(steps.indexOf(step), 1);
+      show(false);
+      signal('refused');
+      throw error;
+    }
+    signal(made ? 'added' : 'duplicate');
+    return itemId;
+  }
+
+  function start(barcode: Barcode | null, also: Edit[] = []): Promise<string> {
+    const { ids, edits } = newItems(session, batchId, [
+      { ...sticky(), code: barcode?.code ?? null, codeType: barcode?.type ?? null },
+    ]);
+    return take(ids[0]!, barcode, true, [...edits, ...also]);
+  }
+
+  function liveStep(): Step | undefined {
+    while (steps.length && catalog.item(steps.at(-1)!.itemId)?.item.batchId !== batchId) steps.pop();
+    return steps.at(-1);
+  }
+
+  /** Gives a taken-back item's number to the next one, if nothing was numbered after it. */
+  function freeNumber(sku: string | null): Edit[] {
+    const batch = store.get('batches', batchId);
+    return batch?.skuNext && skuAt(batch, -1) === sku
+      ? [patch('batches', batchId, { skuNext: batch.skuNext - 1 })]
+      : [];
+  }
+
+  return {
+    state,
+    signal,
+
+    /** A duplicate is counted at once, so scanning on needs no answer. Resolves to the item, unless the read is ignored. */
+    async scan(barcode: Barcode, source: 'camera' | 'keys'): Promise<string | null> {
+      const step = liveStep();
+      if (source === 'camera' && step?.shot && step.barcode?.code === barcode.code) return null;
+      const twin = twinOf(session, batchId, barcode.code, sticky());
+      return twin ? take(twin.id, barcode, false, [addQuantity(twin.id, 1)]) : start(barcode);
+    },
+
+    /** Answers the duplicate question. Resolves to the item that the scan ended up as. */
+    async answer(choice: 'increase' | 'another'): Promise<string | null> {
+      const step = liveStep();
+      if (step && !step.made && choice === 'another') {
+        steps.pop();
+        return start(step.barcode, [addQuantity(step.itemId, -1)]);
+      }
+      show(false);
+      return step?.itemId ?? null;
+    },
+
+    next: () => start(null),
+
+    /** The photo goes to the item that is current at the tap, whatever is read while the camera works. */
+    async shoot(takePicture: (itemId: string) => Promise<Picture>): Promise<void> {
+      const started = liveStep() ? null : start(null);
+      const step = steps.at(-1)!;
+      step.shot = true;
+      if (state.getState().asking) show(false);
+      const picture = takePicture(step.itemId);
+      await photoIntake.add(
+        step.itemId,
+        Promise.all([picture, started]).then(([taken]) => taken),
+      );
+    },
+
+    /** Takes back the last step. Photos shot since go to the item before it, or stay if there is none. */
+    async undo(): Promise<{ movedPhotos: number }> {
+      await photoIntake.idle();
+      const step = liveStep();
+      const view = step && catalog.item(step.itemId);
+      if (!view) return { movedPhotos: 0 };
+      const before = steps.slice(0, -1).findLast(({ itemId }) => catalog.item(itemId));
+      const shots = view.photos.filter(({ id }) => !step.earlierPhotoIds.includes(id));
+      const moved = before && before.itemId !== step.itemId ? shots : [];
+      await store.commit([
+        ...(before ? movePhotos(session, moved, before.itemId) : []),
+        ...(step.made
+          ? [
+              ...removeItems([{ ...view, photos: moved.length ? [] : view.photos }]),
+              ...freeNumber(view.item.sku),
+            ]
+          : [addQuantity(step.itemId, -1)]),
+      ]);
+      steps.splice(steps.indexOf(step), 1);
+      liveStep();
+      show(false);
+      return { movedPhotos: moved.length };
+    },
+  };
+}
