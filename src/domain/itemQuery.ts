@@ -1,3 +1,4 @@
+import { zip } from 'es-toolkit';
 import { needsPrice, type ItemView, type Status } from './itemView';
 import { fold, naturalKey, sortByText } from './text';
 
@@ -41,4 +42,12 @@ export function searchItems(views: readonly ItemView[], query: string): readonly
       words.every((word) => searchText.includes(word)) ||
       (digits && item.code?.padStart(13, '0').includes(digits)),
   );
+}
+
+/** The other items, those scanned just before and after this one first. */
+export function nearestFirst(views: readonly ItemView[], from: ItemView): ItemView[] {
+  const place = views.indexOf(from);
+  return zip(views.slice(0, place).reverse(), views.slice(place + 1))
+    .flat()
+    .filter((view) => view !== undefined);
 }

@@ -1,4 +1,6 @@
+import { difference } from 'es-toolkit';
 import type { Batch } from '../types/records';
+import type { ItemView } from './itemView';
 
 export type Numbering = Pick<Batch, 'skuPrefix' | 'skuNext' | 'skuDigits'>;
 
@@ -12,4 +14,18 @@ export function parseNumbering(prefix: string, next: string): Numbering | null {
   const digits = next.normalize('NFKC').trim();
   if (!/^\d{1,8}$/.test(digits)) return null;
   return { skuPrefix: prefix.trimStart(), skuNext: Number(digits), skuDigits: digits.length };
+}
+
+/** Where to start numbering `chosen`: after the highest number that the batch's other items have in its series. */
+export function nextFreeNumber(
+  batch: Numbering,
+  all: readonly ItemView[],
+  chosen: readonly ItemView[],
+): Numbering {
+  const prefix = batch.skuPrefix ?? '';
+  const highest = difference(all, chosen).reduce((most, { item: { sku } }) => {
+    const digits = sku?.startsWith(prefix) && sku.slice(prefix.length).match(/^\d{1,7}(?!\d)/)?.[0];
+    return Math.max(most, Number(digits || 0));
+  }, 0);
+  return { skuPrefix: prefix, skuDigits: batch.skuDigits, skuNext: highest + 1 };
 }

@@ -1,4 +1,3 @@
-import { range } from 'es-toolkit';
 import type { Edit } from '../types/changes';
 import type { Photo } from '../types/records';
 import { patch } from './changes';
@@ -56,11 +55,10 @@ export function centreSquare({ width, height }: Size) {
   };
 }
 
-/** Where each item starts when a pile is dealt evenly. */
-export const evenBreaks = (count: number, each: number) => range(0, count, each);
-
-export function splitAt<T>(pile: readonly T[], breaks: readonly number[]): T[][] {
-  return [...breaks]
-    .sort((a, b) => a - b)
-    .map((start, index, starts) => pile.slice(start, starts[index + 1]));
+/** Cuts a pile into hands, in order. Changing one hand's size moves every break after it. */
+export function deal<T>(pile: readonly T[], sizeOf: (hand: number) => number): T[][] {
+  const left = [...pile];
+  const hands: T[][] = [];
+  while (left.length) hands.push(left.splice(0, sizeOf(hands.length)));
+  return hands;
 }

@@ -16,8 +16,13 @@ export interface CameraRead {
   cornerPoints?: { x: number; y: number }[];
 }
 
-function isInside({ cornerPoints = [] }: CameraRead, frame: Frame | null): boolean {
-  if (!frame || cornerPoints.every(({ x, y }) => !x && !y)) return true;
+/** The scan frame of a camera view: a little above its middle, clear of the controls, with the middle inside. */
+export function frameIn({ width, height }: Pick<Frame, 'width' | 'height'>): Frame {
+  return { x: width * 0.1, y: height * 0.27, width: width * 0.8, height: height * 0.28 };
+}
+
+function isInside({ cornerPoints = [] }: CameraRead, frame: Frame): boolean {
+  if (cornerPoints.every(({ x, y }) => !x && !y)) return true;
   const x = meanBy(cornerPoints, (point) => point.x) - frame.x;
   const y = meanBy(cornerPoints, (point) => point.y) - frame.y;
   return x >= 0 && x <= frame.width && y >= 0 && y <= frame.height;
@@ -32,8 +37,8 @@ export function createReadGate() {
     if (!result.ok) return null;
     for (const [code, { seenAt }] of inView) if (now - seenAt >= OUT_OF_VIEW_MS) inView.delete(code);
 
-    // A read outside the frame does not count, but shows that the code has not left the picture.
-    const inside = isInside(read, frame);
+    // A read outside the frame, or while there is none, does not count, but shows that the code is still in view.
+    const inside = !!frame && isInside(read, frame);
     const reads = (inView.get(result.code)?.reads ?? 0) + (inside ? 1 : 0);
     inView.set(result.code, { seenAt: now, reads });
 

@@ -41,3 +41,9 @@ export function renderTitle(
     ),
   };
 }
+
+/** Puts a token in at the caret, with a space on either side. A full pattern stays as it is. */
+export function insertToken(template: string, at: number, token: Token): string {
+  const longer = squeeze(`${template.slice(0, at)} {${token}} ${template.slice(at)}`);
+  return longer.length > LIMITS.template ? template : longer;
+}

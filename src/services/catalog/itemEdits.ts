@@ -4,7 +4,7 @@ import { addQuantity, create, patch, remove } from '../../domain/changes';
 import { mayBeListed, type ItemView } from '../../domain/itemView';
 import { skuAt } from '../../domain/numbering';
 import type { Edit } from '../../types/changes';
-import type { Fields } from '../../types/records';
+import type { Fields, Item } from '../../types/records';
 import type { Workspace } from '../workspace';
 
 type Editing = Pick<Workspace, 'store' | 'catalog' | 'newId'>;
@@ -71,4 +71,12 @@ export function removeItems(views: readonly ItemView[]): Edit[] {
 
 export function removeBatch({ catalog }: Editing, batchId: string): Edit[] {
   return [...removeItems(catalog.itemsOf(batchId)), remove('batches', batchId)];
+}
+
+/** Gives a taken-back item's number to the next one, if nothing was numbered after it. */
+export function freeNumber({ store }: Editing, { batchId, sku }: Item): Edit[] {
+  const batch = store.get('batches', batchId);
+  return batch?.skuNext && skuAt(batch, -1) === sku
+    ? [patch('batches', batchId, { skuNext: batch.skuNext - 1 })]
+    : [];
 }

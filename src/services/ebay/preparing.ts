@@ -12,11 +12,19 @@ export const categoryFields = (category: Pick<Category, 'id' | 'name'> | null) =
   categoryName: category?.name.slice(0, LIMITS.name) || null,
 });
 
-/** Gives each item eBay's first suggestion for its title. An item that eBay has none for gets no edit. */
+interface Suggestion {
+  id: string;
+  category: Category;
+}
+
+export const categoryEdit = ({ id, category }: Suggestion): Edit =>
+  patch('items', id, categoryFields(category));
+
+/** eBay's first suggestion for each item's title, where it has one. */
 export async function suggestCategories(
   { call, catalog }: Workspace,
   views: readonly ItemView[],
-): Promise<Edit[]> {
+): Promise<Suggestion[]> {
   const titles = uniq(views.map(({ values }) => values.title.trim()).filter(Boolean));
   const suggested = new Map<string, Category | undefined>();
   for (const queries of chunk(titles, LIMITS.codesPerCall)) {
@@ -25,7 +33,7 @@ export async function suggestCategories(
   }
   return views.flatMap(({ id, values }) => {
     const category = suggested.get(values.title.trim());
-    return category ? patch('items', id, categoryFields(category)) : [];
+    return category ? { id, category } : [];
   });
 }
 
@@ -39,8 +47,8 @@ export async function fillCategories(workspace: Workspace, itemIds: string[]): P
       return categoryId ? patch('items', id, { categoryId, categoryName }) : [];
     }),
   );
-  const edits = await suggestCategories(workspace, bare());
-  await store.commit(edits.filter(({ id }) => !store.get('items', id)?.categoryId));
+  const suggestions = await suggestCategories(workspace, bare());
+  await store.commit(suggestions.filter(({ id }) => !store.get('items', id)?.categoryId).map(categoryEdit));
 }
 
 /** Sets an item's eBay condition and required specifics for its category, keeping what the seller chose. */

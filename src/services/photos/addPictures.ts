@@ -9,7 +9,9 @@ export async function addPictures(
   itemId: string,
   pictures: Picture[],
 ): Promise<FaultReason[]> {
-  const results = await Promise.allSettled(pictures.map((picture) => photoIntake.add(itemId, picture)));
+  const results = await Promise.allSettled(
+    pictures.map((picture) => photoIntake.add(itemId, async () => picture)),
+  );
   return results.flatMap((result) => (result.status === 'rejected' ? reasonOf(result.reason) : []));
 }
 

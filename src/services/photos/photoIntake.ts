@@ -48,10 +48,10 @@ export function createPhotoIntake({ store, catalog, imaging, files, photoFiles, 
     idle: () => inTurn(async () => {}),
 
     /** Takes its place in the queue at once, so the camera may still be delivering the picture. */
-    async add(itemId: string, source: Picture | Promise<Picture>): Promise<void> {
-      const arriving = Promise.resolve(source);
-      arriving.catch(() => {});
+    async add(itemId: string, take: () => Promise<Picture>): Promise<void> {
       if (!roomOn(itemId)) throw new Fault('photo_limit');
+      const arriving = take();
+      arriving.catch(() => {});
       state.setState(({ saving }) => ({ saving: [...saving, itemId] }));
       await inTurn(async () => {
         try {

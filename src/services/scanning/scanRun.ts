@@ -1,9 +1,8 @@
 import { createStore } from 'zustand';
 import type { Barcode } from '../../domain/barcode';
-import { addQuantity, patch } from '../../domain/changes';
-import { skuAt } from '../../domain/numbering';
+import { addQuantity } from '../../domain/changes';
 import type { Edit } from '../../types/changes';
-import { newItems, removeItems, twinOf, type Sticky } from '../catalog/itemEdits';
+import { freeNumber, newItems, removeItems, twinOf, type Sticky } from '../catalog/itemEdits';
 import type { Signal } from '../device/feedback';
 import type { Picture } from '../photos/imaging';
 import { movePhotos } from '../photos/photoEdits';
@@ -77,14 +76,6 @@ export function createScanRun(session: Session, batchId: string) {
     return steps.at(-1);
   }
 
-  /** Gives a taken-back item's number to the next one, if nothing was numbered after it. */
-  function freeNumber(sku: string | null): Edit[] {
-    const batch = store.get('batches', batchId);
-    return batch?.skuNext && skuAt(batch, -1) === sku
-      ? [patch('batches', batchId, { skuNext: batch.skuNext - 1 })]
-      : [];
-  }
-
   return {
     state,
     signal,
@@ -111,16 +102,12 @@ export function createScanRun(session: Session, batchId: string) {
     next: () => start(null),
 
     /** The photo goes to the item that is current at the tap, whatever is read while the camera works. */
-    async shoot(takePicture: (itemId: string) => Promise<Picture>): Promise<void> {
+    async shoot(takePicture: () => Promise<Picture>): Promise<void> {
       const started = liveStep() ? null : start(null);
       const step = steps.at(-1)!;
       step.shot = true;
       if (state.getState().asking) show(false);
-      const picture = takePicture(step.itemId);
-      await photoIntake.add(
-        step.itemId,
-        Promise.all([picture, started]).then(([taken]) => taken),
-      );
+      await photoIntake.add(step.itemId, async () => (await Promise.all([takePicture(), started]))[0]);
     },
 
     /** Takes back the last step. Photos shot since go to the item before it, or stay if there is none. */
@@ -137,7 +124,7 @@ export function createScanRun(session: Session, batchId: string) {
         ...(step.made
           ? [
               ...removeItems([{ ...view, photos: moved.length ? [] : view.photos }]),
-              ...freeNumber(view.item.sku),
+              ...freeNumber(session, view.item),
             ]
           : [addQuantity(step.itemId, -1)]),
       ]);

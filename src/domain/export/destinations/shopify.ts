@@ -40,13 +40,11 @@ export function shopify({ site }: ExportOptions): Destination {
       text('Image position', ({ links }) => (links.length ? 1 : null)),
     ],
     furtherRows: (row) =>
-      row.links
-        .slice(1)
-        .map((url, index) => ({
-          'URL handle': handleOf(row),
-          'Product image URL': url,
-          'Image position': index + 2,
-        })),
+      row.links.slice(1).map((url, index) => ({
+        'URL handle': handleOf(row),
+        'Product image URL': url,
+        'Image position': index + 2,
+      })),
     readsLink: isSecureLink,
     maxBytes: 14_000_000,
     checks: [
