@@ -1,0 +1,9 @@
+const { dirname } = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [dirname(__dirname)];
+config.resolver.assetExts.push('wasm');
+config.resolver.blockList.push(/[\\/]\.local[\\/](dev|test|bench|screenshots)[\\/]/);
+
+module.exports = config;

@@ -1,0 +1,1 @@
+export const SAMPLE_LOGIN = { email: 'seller@example.test', password: 'shelfwren-dev' };
