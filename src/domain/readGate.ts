@@ -32,7 +32,7 @@ function isInside({ cornerPoints = [] }: CameraRead, frame: Frame): boolean {
 export function createReadGate() {
   const inView = new Map<string, { seenAt: number; reads: number }>();
 
-  return (read: CameraRead, frame: Frame | null, now: number): Barcode | null => {
+  function admit(read: CameraRead, frame: Frame | null, now: number): Barcode | null {
     const result = parseBarcode(read.data ?? '', read.type);
     if (!result.ok) return null;
     for (const [code, { seenAt }] of inView) if (now - seenAt >= OUT_OF_VIEW_MS) inView.delete(code);
@@ -46,5 +46,10 @@ export function createReadGate() {
     const isBookPrice =
       /^19[12]\d{10}$/.test(result.code) && [...inView.keys()].some((code) => code.startsWith('9784'));
     return inside && reads === 2 && !isBookPrice ? { type: result.type, code: result.code } : null;
-  };
+  }
+
+  /** Time with the camera off is not time out of view. */
+  const resume = (now: number) => inView.forEach((code) => (code.seenAt = now));
+
+  return { admit, resume };
 }

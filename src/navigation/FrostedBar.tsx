@@ -16,7 +16,10 @@ export function FrostedBar({ state, navigation, insets }: BottomTabBarProps) {
 
   // The scanner takes the whole screen, so its tab opens it on top of the others.
   function scan() {
-    const open = (batchId: string) => navigation.navigate('Scanner', { batchId });
+    const open = (batchId: string) => {
+      preferences.setState({ lastBatchId: batchId });
+      navigation.navigate('Scanner', { batchId });
+    };
     const last = store.get('batches', preferences.getState().lastBatchId ?? '');
     if (last) open(last.id);
     else batchSheets.pick(t('batches.scanInto'), open);

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useReducer } from 'react';
 import { StyleSheet } from 'react-native';
 import { Gone } from '../components/app/Gone';
 import { IconButton, Notice, Row, Segmented, Stack, Text } from '../components/kit';
@@ -23,10 +23,11 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scanner'>) {
   const count = useCatalog((catalog) => catalog.countOf(batchId));
   const camera = useCamera();
   const { actions, itemId, asking, problem } = useScanRun(batchId);
-  const aim = useAim(actions.read);
+  const aim = useAim(camera.ready, actions.read);
   const [mode, setMode] = usePreference('scanMode');
-  const [typing, setTyping] = useState(false);
+  const [typing, toggleTyping] = useReducer((on: boolean) => !on, false);
   const blind = camera.state === 'denied' || camera.state === 'broken';
+  const byHand = typing || blind;
   if (!name) return <Gone />;
 
   return (
@@ -61,7 +62,12 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scanner'>) {
         <ZoomChip camera={camera} />
       </Row>
       {problem && <Notice tone="danger" text={problem} />}
-      <CodeEntry visible={typing || blind} onEnter={actions.enter} />
+      <CodeEntry
+        key={String(byHand)}
+        visible={byHand}
+        onEnter={actions.enter}
+        onHide={blind ? undefined : toggleTyping}
+      />
       {itemId && (
         <CurrentItem
           itemId={itemId}
@@ -70,14 +76,9 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scanner'>) {
           onAnswer={asking ? actions.answer : undefined}
         />
       )}
-      {!blind && (
+      {!byHand && (
         <Row style={styles.controls}>
-          <IconButton
-            icon="keypad"
-            lit={typing}
-            label={t(typing ? 'scanner.stopTyping' : 'scanner.type')}
-            onPress={() => setTyping(!typing)}
-          />
+          <IconButton icon="keypad" label={t('scanner.type')} onPress={toggleTyping} />
           <Shutter camera={camera} itemId={itemId} onPress={() => actions.shoot(camera.takePicture)} />
           <IconButton icon="play-skip-forward-outline" label={t('scanner.next')} onPress={actions.next} />
         </Row>

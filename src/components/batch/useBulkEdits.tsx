@@ -52,9 +52,7 @@ export function useBulkEdits(batch: Batch) {
       condition: option('ribbon-outline', t('bulk.condition'), () =>
         showConditions(null, (condition) => set(conditionFields(condition))),
       ),
-      category: option('file-tray-outline', t('bulk.category'), () =>
-        showCategories(views[0]?.values.title, set),
-      ),
+      category: option('file-tray-outline', t('bulk.category'), () => showCategories(views, set)),
       suggest:
         hasEbay &&
         option('sparkles-outline', t('bulk.suggest'), (title) =>

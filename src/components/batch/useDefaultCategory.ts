@@ -14,10 +14,6 @@ export function useDefaultCategory({ id, categoryId, categoryName }: Batch): Men
     label: t('category.ofBatch'),
     detail: categoryName ?? categoryId,
     onPress: () =>
-      showCategories(
-        catalog.itemsOf(id)[0]?.values.title,
-        (fields) => commit([patch('batches', id, fields)]),
-        !!categoryId,
-      ),
+      showCategories(catalog.itemsOf(id), (fields) => commit([patch('batches', id, fields)]), !!categoryId),
   };
 }

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import type { ItemView } from '../../domain/itemView';
 import { closing, showSheet } from '../../hooks/overlays';
 import { useDefaults } from '../../hooks/useCatalog';
 import { usePreference } from '../../hooks/useSession';
@@ -76,12 +77,16 @@ function CategoryPicker({ words, onChoose, mayClear }: Props) {
 }
 
 export function showCategories(
-  words: string | undefined,
+  views: readonly ItemView[],
   onChoose: Props['onChoose'],
   mayClear = false,
 ): void {
   showSheet(
     t('category.title'),
-    <CategoryPicker words={words ?? ''} onChoose={onChoose} mayClear={mayClear} />,
+    <CategoryPicker
+      words={views.find(({ values }) => values.title)?.values.title ?? ''}
+      onChoose={onChoose}
+      mayClear={mayClear}
+    />,
   );
 }

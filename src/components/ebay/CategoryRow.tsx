@@ -11,7 +11,8 @@ interface Props {
   error?: string;
 }
 
-export function CategoryRow({ view: { id, item, values }, error }: Props) {
+export function CategoryRow({ view, error }: Props) {
+  const { id, item } = view;
   const set = useItemEdit(id);
   const batch = useRecord('batches', item.batchId);
   const { categoryId, categoryName } = item.categoryId ? item : (batch ?? item);
@@ -21,7 +22,7 @@ export function CategoryRow({ view: { id, item, values }, error }: Props) {
       label={t('category.title')}
       detail={dotted(categoryName, categoryId)}
       error={error}
-      onPress={() => showCategories(values.title, set, !!item.categoryId)}
+      onPress={() => showCategories([view], set, !!item.categoryId)}
     />
   );
 }

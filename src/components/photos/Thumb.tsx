@@ -78,6 +78,8 @@ const useStyles = themed((palette) => ({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radius.small,
+    borderWidth: 1,
+    borderColor: palette.line,
     backgroundColor: palette.raised,
     pointerEvents: 'none',
   },

@@ -5,7 +5,7 @@ import { createKeyBuffer } from '../../domain/keyBuffer';
 import { useOverlays } from '../../hooks/overlays';
 import { t } from '../../i18n';
 import { space } from '../../theme/tokens';
-import { Button, Card, Field, Row } from '../kit';
+import { Button, Card, Field, IconButton, Row } from '../kit';
 
 /** Digits first, but an ISBN-10 can end in X. */
 export const CODE_KEYBOARD = {
@@ -18,23 +18,23 @@ interface Props {
   visible: boolean;
   /** Returns whether the text was a code. */
   onEnter(text: string): boolean;
+  onHide?(): void;
 }
 
 /**
  * Takes typed codes, and those of keyboard-style scanners. Phones have no global key events, so the field keeps
  * the focus even while unseen. It is uncontrolled, because a scanner types faster than React can echo.
  */
-export const CodeEntry = memo(function CodeEntry({ visible, onEnter }: Props) {
+export const CodeEntry = memo(function CodeEntry({ visible, onEnter, onHide }: Props) {
   const input = useRef<TextInput>(null);
   const [buffer] = useState(createKeyBuffer);
   const [blurs, setBlurs] = useState(0);
   const covered = useOverlays(({ sheet }) => !!sheet);
   const listening = useIsFocused() && !covered;
-  const blursToUndo = visible ? 0 : blurs;
 
   useEffect(() => {
     if (listening) input.current?.focus();
-  }, [listening, visible, blursToUndo]);
+  }, [listening, blurs]);
 
   function submit() {
     if (buffer.take(onEnter)) input.current?.clear();
@@ -73,7 +73,15 @@ export const CodeEntry = memo(function CodeEntry({ visible, onEnter }: Props) {
   return (
     <Card style={styles.card}>
       <Row style={styles.line}>
-        <Field {...field} ref={input} grow label={t('scanner.type')} />
+        <Field
+          {...field}
+          ref={input}
+          grow
+          label={t('scanner.type')}
+          after={
+            onHide && <IconButton bare icon="chevron-down" label={t('scanner.stopTyping')} onPress={onHide} />
+          }
+        />
         <Button kind="positive" label={t('scanner.add')} onPress={submit} />
       </Row>
     </Card>
@@ -81,7 +89,15 @@ export const CodeEntry = memo(function CodeEntry({ visible, onEnter }: Props) {
 });
 
 const styles = StyleSheet.create({
-  unseen: { position: 'absolute', width: 1, height: 1, padding: 0, opacity: 0.02 },
+  unseen: {
+    position: 'absolute',
+    width: 1,
+    height: 1,
+    padding: 0,
+    color: 'transparent',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
   card: { paddingHorizontal: space.md, paddingVertical: space.sm },
   line: { alignItems: 'flex-end' },
 });

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 
-// Values may not pass 2 KB, and a character takes up to three bytes.
-const PIECE_LENGTH = 600;
+// Values may not pass 2 KB, and a character takes up to four bytes.
+const PIECE = /[^]{1,500}/gu;
 
 interface SecureStore {
   getItemAsync(key: string): Promise<string | null>;
@@ -31,12 +31,9 @@ export function createSecureSession(store: SecureStore) {
     async setItem(key: string, value: string): Promise<void> {
       const old = await readIndex(key);
       const bank = old.bank === 'a' ? 'b' : 'a';
-      const keys = pieceKeys(key, bank, Math.ceil(value.length / PIECE_LENGTH));
-      await Promise.all(
-        keys.map((piece, index) =>
-          store.setItemAsync(piece, value.slice(index * PIECE_LENGTH, (index + 1) * PIECE_LENGTH)),
-        ),
-      );
+      const pieces = value.match(PIECE) ?? [''];
+      const keys = pieceKeys(key, bank, pieces.length);
+      await Promise.all(keys.map((piece, index) => store.setItemAsync(piece, pieces[index]!)));
       await store.setItemAsync(safe(key), `${bank}:${keys.length}`);
       await Promise.all(old.keys.map((piece) => store.deleteItemAsync(piece)));
     },

@@ -1,4 +1,4 @@
-import { memoize, once } from 'es-toolkit';
+import { mapValues, once } from 'es-toolkit';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import duplicate from '../../../assets/sounds/duplicate.wav';
@@ -23,12 +23,13 @@ export function createFeedback(): Feedback {
   const prepare = once(() =>
     setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' }),
   );
-  const playerOf = memoize((signal: Signal) => createAudioPlayer(SIGNALS[signal].sound));
+  // Loaded now, so that the first scan's beep is not late.
+  const players = mapValues(SIGNALS, ({ sound }) => createAudioPlayer(sound));
   return {
     async beep(signal) {
       await prepare();
-      await playerOf(signal).seekTo(0);
-      playerOf(signal).play();
+      await players[signal].seekTo(0);
+      players[signal].play();
     },
     vibrate: (signal) => notificationAsync(SIGNALS[signal].vibration),
   };
