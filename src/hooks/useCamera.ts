@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { limitAsync } from 'es-toolkit';
+import { limitAsync, retry } from 'es-toolkit';
 import { useCameraPermissions, type CameraView } from 'expo-camera';
 import { useEffect, useState } from 'react';
 import type { Picture } from '../services/photos/imaging';
@@ -21,8 +21,13 @@ export function useCamera() {
   const [broken, setBroken] = useState(false);
   const [torch, setTorch] = useState(false);
   const [zoomStep, setZoomStep] = useState(0);
-  // A phone refuses a second picture while it is taking one.
-  const [inTurn] = useState(() => limitAsync(async (camera: CameraView) => camera.takePictureAsync(SHOT), 1));
+  // A camera refuses a second picture while it is taking one, and can call itself ready before its first frame.
+  const [inTurn] = useState(() =>
+    limitAsync(
+      async (camera: CameraView) => retry(() => camera.takePictureAsync(SHOT), { retries: 4, delay: 250 }),
+      1,
+    ),
+  );
 
   // The seller may come back from the phone's settings with the camera allowed.
   useEffect(() => network.onForeground(recheck), [network, recheck]);

@@ -124,6 +124,7 @@ export class BrowserPhone {
 
   /** A phone has the app's own files even with no signal. */
   async restart() {
+    await this.page.context().grantPermissions(['local-network-access']);
     await this.page.route(`${addresses.app}/**`, async (route) =>
       route.fulfill({ response: await route.fetch() }),
     );
