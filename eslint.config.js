@@ -27,7 +27,7 @@ const zones = [
 ];
 
 module.exports = defineConfig([
-  { ignores: ['.local', '**/.expo', 'dist', 'functions/lib'] },
+  { ignores: ['.local', '**/.expo', '**/dist', 'functions/lib'] },
   expo,
   { rules: { 'import/no-restricted-paths': ['error', { zones }] } },
   {

@@ -1,9 +1,1 @@
-const { dirname } = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
-
-const config = getDefaultConfig(__dirname);
-config.watchFolders = [dirname(__dirname)];
-config.resolver.assetExts.push('wasm');
-config.resolver.blockList.push(/[\\/]\.local[\\/](dev|test|bench|screenshots)[\\/]/);
-
-module.exports = config;
+module.exports = require('./run/metro')(__dirname);

@@ -4,6 +4,7 @@ import { say } from '../../src/hooks/overlays';
 import { prepareBarcodeReader, placeRead } from './barcodeReader';
 import { createBrowserFiles } from './browserFiles';
 import { createBrowserStorage } from './browserStorage';
+import './page.css';
 
 const RETURN_PATH = '/connected';
 

@@ -20,7 +20,7 @@ script(async () => {
   const { lan } = parseArgs({ options: { lan: { type: 'boolean' } } }).values;
   const stack = stackAt('dev', DEV_PORT, lan ? lanAddress() : undefined);
   const { app, host, ports } = stack.addresses;
-  const { LOOKUP_SOURCES } = process.env;
+  const LOOKUP_SOURCES = process.env.LOOKUP_SOURCES;
 
   console.log('Starting the emulators and the stand-in servers…');
   await startStack(stack, { keepData: true, settings: LOOKUP_SOURCES ? { LOOKUP_SOURCES } : {} });

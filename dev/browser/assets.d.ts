@@ -2,3 +2,4 @@ declare module '*.wasm' {
   const asset: number;
   export default asset;
 }
+declare module '*.css';
