@@ -24,6 +24,8 @@ export interface ItemView {
   values: ItemValues;
   /** Cover first. */
   photos: Photo[];
+  /** Of the photos that are in the media store, in the same order. */
+  uploadedKeys: string[];
   lookup: LookupState;
   missing: Requirement[];
   status: Status;
@@ -46,12 +48,13 @@ export function listingHash({ item, values, photos }: Pick<ItemView, 'item' | 'v
 export function viewOf(item: Item, itemPhotos: readonly Photo[]): ItemView {
   const values = valuesOf(item);
   const photos = inOrder(itemPhotos);
+  const uploadedKeys = photos.filter(isUploaded).map(({ key }) => key);
   const lookup = lookupStateOf(item);
 
   const missing: Requirement[] = [];
   if (!values.title.trim()) missing.push('title');
   if (!item.priceCents) missing.push('price');
-  if (!photos.some(isUploaded)) missing.push(photos.length ? 'upload' : 'photo');
+  if (!uploadedKeys.length) missing.push(photos.length ? 'upload' : 'photo');
 
   const { publish } = item;
   const edited = publish !== null && publish.hash !== listingHash({ item, values, photos });
@@ -65,6 +68,7 @@ export function viewOf(item: Item, itemPhotos: readonly Photo[]): ItemView {
     item,
     values,
     photos,
+    uploadedKeys,
     lookup,
     missing,
     status,

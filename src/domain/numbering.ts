@@ -1,4 +1,5 @@
 import { difference } from 'es-toolkit';
+import { LIMITS } from '../types/limits';
 import type { Batch } from '../types/records';
 import type { ItemView } from './itemView';
 
@@ -28,4 +29,12 @@ export function nextFreeNumber(
     return Math.max(most, Number(digits || 0));
   }, 0);
   return { skuPrefix: prefix, skuDigits: batch.skuDigits, skuNext: highest + 1 };
+}
+
+/** The first free lot number between this one and the next: 27A after 27, then 27B. */
+export function lotAfter(sku: string, all: readonly ItemView[]): string | undefined {
+  const stem = sku.replace(/(\d)[A-Z]$/, '$1');
+  return [...'ABCDEFGHIJKL']
+    .map((letter) => stem + letter)
+    .find((lot) => lot > sku && lot.length <= LIMITS.sku && !all.some(({ item }) => item.sku === lot));
 }

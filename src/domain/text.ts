@@ -44,9 +44,12 @@ export function textToHtml(text: string): string {
   return text && `<p>${escape(text).replace(/\r\n?|\n/g, '<br>')}</p>`;
 }
 
-/** A key that sorts numbers inside text by value: 2, 10, 27, 27A. */
+/** A key that sorts numbers inside text by value (2, 10, 27, 27A), by putting each one's length before it. */
 export function naturalKey(text: string): string {
-  return fold(text).replace(/\d+/g, (digits) => digits.padStart(20, '0'));
+  return fold(text).replace(
+    /0*(\d+)/g,
+    (_, digits: string) => String.fromCharCode(48, 48 + digits.length) + digits,
+  );
 }
 
 /** Sorts by a key that is worked out once for each value. Empty keys go last. */

@@ -1,9 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { limitAsync, retry } from 'es-toolkit';
 import { useCameraPermissions, type CameraView } from 'expo-camera';
 import { useEffect, useState } from 'react';
-import type { Picture } from '../services/photos/imaging';
-import { failAs } from '../types/fault';
+import { createShutterQueue } from '../services/photos/shutterQueue';
 import { useSession } from './useSession';
 
 /** Shares of the camera's range. Pro iPhones cannot focus closely, so small barcodes need a step back and a zoom. */
@@ -21,13 +19,7 @@ export function useCamera() {
   const [broken, setBroken] = useState(false);
   const [torch, setTorch] = useState(false);
   const [zoomStep, setZoomStep] = useState(0);
-  // A camera refuses a second picture while it is taking one, and can call itself ready before its first frame.
-  const [inTurn] = useState(() =>
-    limitAsync(
-      async (camera: CameraView) => retry(() => camera.takePictureAsync(SHOT), { retries: 4, delay: 250 }),
-      1,
-    ),
-  );
+  const [queueShot] = useState(createShutterQueue);
 
   // The seller may come back from the phone's settings with the camera allowed.
   useEffect(() => network.onForeground(recheck), [network, recheck]);
@@ -55,6 +47,6 @@ export function useCamera() {
     zoomStep,
     toggleTorch: () => setTorch(!torch),
     stepZoom: () => setZoomStep((zoomStep + 1) % ZOOMS.length),
-    takePicture: (): Promise<Picture> => inTurn(view!).catch(failAs('camera_failed')),
+    takePicture: () => queueShot(() => view!.takePictureAsync(SHOT)),
   } as const;
 }

@@ -3,7 +3,6 @@ import { TermsForm } from '../components/ebay/TermsForm';
 import { ItemRow } from '../components/item/ItemRow';
 import { Button, List, Notice, Screen, Stack, Text, Underway } from '../components/kit';
 import type { ItemView } from '../domain/itemView';
-import { isUploaded } from '../domain/photos';
 import { useWholeCatalog } from '../hooks/useCatalog';
 import { usePublishReview } from '../hooks/usePublishReview';
 import { t } from '../i18n';
@@ -17,7 +16,7 @@ export function BulkPublishScreen({ navigation, route }: ScreenProps<'BulkPublis
   const { results, ready, sending, preparing, needsWeight } = review;
   const published = views.filter((view) => listingIdOf(view, results[view.id])).length;
   const stuck = views.length - published - ready.length;
-  const behind = ready.filter(({ photos }) => !photos.every(isUploaded)).length;
+  const behind = ready.filter(({ photos, uploadedKeys }) => uploadedKeys.length < photos.length).length;
 
   function renderItem({ item: view }: { item: ItemView }) {
     const [gap] = preparing ? [] : review.gapsIn(view);

@@ -38,7 +38,7 @@ async function open(earlier = async () => {}) {
   await pass(5);
   await before.close();
   render(<App services={services} />);
-  for (const _ of [1, 2, 3]) await wait();
+  for (let turn = 0; turn < 3; turn += 1) await wait();
 }
 
 const withPhotos = (phone) => phone.scan(CODE).then(() => phone.shoot('front', 'back'));
@@ -52,7 +52,7 @@ test('a scan as this platform reports it is looked up, photographed, priced and 
   });
   await act(async () => {
     camera().onCameraReady();
-    for (const _ of [1, 2, 3, 4, 5])
+    for (let turn = 0; turn < 5; turn += 1)
       camera().onBarcodeScanned({ type: Platform.select({ ios: 'ean13', android: 'upc_a' }), data: CODE });
   });
   await wait();

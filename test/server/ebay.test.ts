@@ -83,7 +83,7 @@ describe('connecting', () => {
   });
 
   test('eBay’s deletion endpoint answers the challenge, and acts only on a signed notice', async () => {
-    const { EBAY_DELETION_URL: url, EBAY_DELETION_TOKEN: token } = process.env;
+    const [url, token] = [process.env.EBAY_DELETION_URL, process.env.EBAY_DELETION_TOKEN];
     expect(await (await fetch(`${url}?challenge_code=abc`)).json()).toEqual({
       challengeResponse: sha256(`abc${token}${url}`),
     });
@@ -135,7 +135,7 @@ describe('never two listings', () => {
     const seller = await sellerWith();
     await seller.breakTrading({ status: 503, times: undefined });
     await seller.publish();
-    for (const _ of range(4))
+    for (let turn = 0; turn < 4; turn += 1)
       await seller.change({ 'publish.leaseUntil': 0 }).then(() => reasonOf(seller.settle()));
     expect((await seller.view()).status).toBe('failed');
   });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { closeClients, newSeller } from '../support/nodeClient';
 import { recordsOf } from '../support/serverData';
 import { playSchedule, schedules } from '../support/syncSchedules';

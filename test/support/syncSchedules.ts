@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { addQuantity, create, patch } from '../../src/domain/changes';
 import { Catalog } from '../../src/services/catalog/catalog';
 import { newItems, removeBatch, removeItems } from '../../src/services/catalog/itemEdits';

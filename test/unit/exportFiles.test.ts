@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { FIELDS, LOT_SHEET_LAYOUT, STANDARD_LAYOUT } from '../../src/domain/export/fields';
 import { exportTo } from '../support/exporting';
 import { createFakeServices } from '../support/fakePhone';

@@ -1,9 +1,9 @@
 import { range } from 'es-toolkit';
-import { remove } from '../../src/domain/changes';
+import { patch, remove } from '../../src/domain/changes';
 import { arrange, deal, movedTo } from '../../src/domain/photos';
 import { removeBatch } from '../../src/services/catalog/itemEdits';
 import { addPictures } from '../../src/services/photos/addPictures';
-import { movePhotos } from '../../src/services/photos/photoEdits';
+import { movePhotos, splitItemAt } from '../../src/services/photos/photoEdits';
 import { workStatusOf } from '../../src/services/sync/workStatus';
 import { createFakeServices, launch, pass } from '../support/fakePhone';
 
@@ -72,6 +72,14 @@ test('photos cannot be moved onto an item past its twelve', async () => {
   expect(() => movePhotos(phone, phone.items()[1].photos, phone.items()[0].id)).toThrow('photo_limit');
 });
 
+test('a missed Next becomes the next lot, or 27A once later lots are numbered', async () => {
+  await phone.store.commit([patch('batches', 'shelf', { skuNext: 27 })]);
+  await phone.shoot('1', '2', '3');
+  for (const index of [2, 1]) await phone.store.commit(splitItemAt(phone, photos()[index]));
+  await phone.run.next();
+  expect(phone.items().map(({ item }) => item.sku)).toEqual(['27', '28', '27A', '29']);
+});
+
 test('an upload is retried three times with back-off, and time offline uses up none', async () => {
   const times = [];
   services.mediaStore.put.mockImplementation(
@@ -89,7 +97,7 @@ test('an upload is retried three times with back-off, and time offline uses up n
 
 test('five turns cost one re-encoding, upload again and remove the old objects and files', async () => {
   await phone.shoot('shot');
-  for (const _ of range(5))
+  for (let turn = 0; turn < 5; turn += 1)
     await phone.photoIntake
       .reframe(photos()[0].id, ({ turns }) => ({ turns: (turns + 1) % 4, square: false }))
       .then(() => pass(2));

@@ -92,7 +92,7 @@ describe('a keyboard-style scanner', () => {
     for (const code of codes) {
       for (const key of code) buffer.see((field += key));
       // Android can report one Enter twice.
-      for (const _ of range(2))
+      for (let turn = 0; turn < 2; turn += 1)
         if (buffer.take((entry) => [A, B].includes(entry) && entries.push(entry)) && clearingWorks)
           field = '';
     }

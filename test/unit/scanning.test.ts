@@ -164,7 +164,7 @@ describe('lookups', () => {
   });
 
   test('timeouts leave the item fetching with a reason, until Retry', async () => {
-    for (const _ of range(4))
+    for (let turn = 0; turn < 4; turn += 1)
       phone.functions.lookupCode.mockReturnValueOnce({
         [A]: { status: 'retry', reason: 'timeout', retryAfterMs: 0 },
       });

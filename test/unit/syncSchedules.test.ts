@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createMemoryServer } from '../support/memoryServer';
 import { playSchedule, schedules } from '../support/syncSchedules';
 

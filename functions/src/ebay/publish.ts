@@ -1,7 +1,6 @@
 import { isEqual, isSubset } from 'es-toolkit';
 import { EBAY_SITES } from '../../../src/domain/ebay/sites';
 import { canPublish, listingHash, viewOf } from '../../../src/domain/itemView';
-import { isUploaded } from '../../../src/domain/photos';
 import type { CallReply, CallRequest } from '../../../src/types/calls';
 import type { ListingError, PublishState } from '../../../src/types/ebay';
 import { Fault, reasonOf } from '../../../src/types/fault';
@@ -72,14 +71,7 @@ async function claim(uid: string, { itemId, review }: CallRequest<'ebayPublish'>
     const { hash, photoKeys, terms } = review;
     if (!canPublish(view) || !item.categoryId || item.currency !== EBAY_SITES[terms.site].currency)
       return { status: 'not_ready' };
-    if (
-      listingHash(view) !== hash ||
-      !isSubset(
-        view.photos.filter(isUploaded).map(({ key }) => key),
-        photoKeys,
-      )
-    )
-      return { status: 'changed' };
+    if (listingHash(view) !== hash || !isSubset(view.uploadedKeys, photoKeys)) return { status: 'changed' };
     return {
       before,
       claimed: {

@@ -31,16 +31,15 @@ export function Findings({ batch, plan }: Props) {
     const { kind, itemIds } = finding;
     const bulk = editsFor(catalog.items(itemIds));
     const retry: MenuOption = { icon: 'refresh', label: t('work.retryAll'), onPress: retryAll };
+    const oneByOne: MenuOption = {
+      icon: 'play-forward-outline',
+      label: t('exporting.oneByOne'),
+      onPress: () => navigation.navigate('Pricing', { itemIds }),
+    };
     const fixes: Partial<Record<FindingKind, (MenuOption | false)[]>> = {
       no_category: [bulk.suggest, bulk.category, defaultCategory],
-      no_price: [
-        {
-          icon: 'play-forward-outline',
-          label: t('prices.passTitle'),
-          onPress: () => navigation.navigate('Pricing', { itemIds }),
-        },
-        bulk.price,
-      ],
+      no_title: [oneByOne],
+      no_price: [oneByOne, bulk.price],
       no_estimate: [bulk.estimates],
       estimate_order: [bulk.estimates],
       no_sku: [bulk.number],

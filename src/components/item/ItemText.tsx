@@ -23,6 +23,7 @@ interface Props {
   view: ItemView;
   field: keyof typeof FIELDS;
   grow?: boolean;
+  autoFocus?: boolean;
   error?: string;
 }
 

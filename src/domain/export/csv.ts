@@ -6,7 +6,8 @@ import { linesOf } from './plan';
 
 /** The cells of these items as they are written, before any quoting. */
 export function cellsOf(destination: Destination, rows: readonly Row[]): Cell[][] {
-  const lines = rows.flatMap((row) => linesOf(destination, row));
+  const lines: Cell[][] = [];
+  for (const row of rows) lines.push(...linesOf(destination, row));
   destination.columns.forEach(({ kind }, index) => {
     for (const line of lines) {
       const cell = line[index]!;

@@ -20,11 +20,13 @@ export interface Row {
   /** Another item of this export has the same SKU. */
   skuRepeated: boolean;
   categoryId: string;
-  /** Cover first. */
-  links: string[];
+  /** Null where the destination cannot use the store's links. */
+  urlFor: ExportOptions['urlFor'];
   /** Its photos' names in the ZIP. */
   photoFiles: string[];
 }
+
+export const linksOf = ({ view, urlFor }: Row) => (urlFor ? view.uploadedKeys.map(urlFor) : []);
 
 export type Cell = string | number | null;
 

@@ -1,6 +1,6 @@
 import type { ExportField, Layout } from '../../types/export';
 import { CONDITION_NAMES } from '../itemValues';
-import type { Column } from './destination';
+import { linksOf, type Column } from './destination';
 
 const field = (header: string, kind: Column['kind'], value: Column['value']): Column => ({
   header,
@@ -19,7 +19,7 @@ export const FIELDS: Record<ExportField, Column> = {
   sku: field('sku', 'text', ({ sku }) => sku),
   status: field('status', 'text', ({ view }) => view.status),
   listingId: field('listing id', 'digits', ({ view }) => view.item.marketListingId),
-  photoUrls: field('photo URLs', 'text', ({ links }) => links.join('|')),
+  photoUrls: field('photo URLs', 'text', (row) => linksOf(row).join('|')),
   codeType: field('code type', 'text', ({ view }) => view.item.codeType),
   conditionName: field('condition name', 'text', ({ view }) => CONDITION_NAMES[view.item.condition]),
   brand: field('brand', 'text', ({ view }) => view.values.brand),

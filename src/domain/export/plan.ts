@@ -1,7 +1,6 @@
 import type { DestinationId } from '../../types/export';
 import { sortItems } from '../itemQuery';
 import type { ItemView } from '../itemView';
-import { isUploaded } from '../photos';
 import { warns } from './checks';
 import type { Cell, Check, Destination, ExportOptions, Row } from './destination';
 import { ebayDrafts } from './destinations/ebayDrafts';
@@ -41,35 +40,38 @@ export function planExport(
   );
   const { urlFor, withPhotos } = options;
   const readsLink = options.photoLinks ? destination.readsLink : null;
+  // A store's links differ only in their keys, which are all of one form, so one link stands for all.
+  const anyPhoto = views.find(({ photos }) => photos.length)?.photos[0];
+  const hasLinks = !!urlFor && !!anyPhoto && !!readsLink?.(urlFor(anyPhoto.key));
 
   let rows = (destination.sortsByLot ? sortItems(views, 'sku') : views).map((view): Row => ({
     view,
     sku: view.item.sku?.trim() ?? '',
     skuRepeated: false,
     categoryId: view.item.categoryId ?? options.categoryId ?? '',
-    links:
-      readsLink && urlFor
-        ? view.photos
-            .filter(isUploaded)
-            .map(({ key }) => urlFor(key))
-            .filter(readsLink)
-        : [],
+    urlFor: hasLinks ? urlFor : null,
     photoFiles: [],
   }));
 
   const checks = [
     ...destination.checks,
-    warns('no_link', ({ view, links }) => readsLink && links.length < view.photos.length),
+    warns(
+      'no_link',
+      ({ view }) => readsLink && view.photos.length > (hasLinks ? view.uploadedKeys.length : 0),
+    ),
   ];
   const findings: Finding[] = [];
   function run(effect: Check['effect']): void {
-    const failed = new Set<Row>();
-    for (const { kind, fails } of checks.filter((check) => check.effect === effect)) {
-      const found = rows.filter(fails);
-      if (found.length) findings.push({ kind, effect, itemIds: found.map(({ view }) => view.id) });
-      if (effect !== 'warns') found.forEach((row) => failed.add(row));
-    }
-    if (failed.size) rows = rows.filter((row) => !failed.has(row));
+    const tallies = checks
+      .filter((check) => check.effect === effect)
+      .map((check) => ({ ...check, itemIds: [] as string[] }));
+    if (!tallies.length) return;
+    rows = rows.filter((row, index) => {
+      const failed = tallies.filter(({ fails }) => fails(row, index));
+      for (const { itemIds } of failed) itemIds.push(row.view.id);
+      return effect === 'warns' || !failed.length;
+    });
+    findings.push(...tallies.filter(({ itemIds }) => itemIds.length));
   }
 
   run('skips');

@@ -23,6 +23,7 @@ export const exporting = {
   willExport_other: '{{count}} items will be exported',
   effects: { blocks: 'Left out until fixed', warns: 'Exported all the same', skips: 'Left out' },
   fix: 'Fix',
+  oneByOne: 'Fill them in one by one',
   show_one: 'Open the item',
   show_other: 'Show these items',
   photoLinks: 'Include photo links',

@@ -16,19 +16,20 @@ export type Sticky = Pick<Fields<'items'>, 'condition' | 'location'>;
 export function newItems({ store, catalog, newId }: Editing, batchId: string, drafts: Fields<'items'>[]) {
   const { condition, currency, template } = catalog.defaults();
   const batch = store.get('batches', batchId);
-  const creates = drafts.map((draft, index) =>
+  let numbered = 0;
+  const creates = drafts.map((draft) =>
     create('items', newId(), {
       batchId,
       condition,
       currency,
       titleTemplate: template,
-      sku: batch ? skuAt(batch, index) : null,
+      sku: batch && !draft.sku ? skuAt(batch, numbered++) : null,
       ...draft,
     }),
   );
   const counted =
-    batch?.skuNext != null && drafts.length
-      ? [patch('batches', batchId, { skuNext: batch.skuNext + drafts.length })]
+    batch?.skuNext != null && numbered
+      ? [patch('batches', batchId, { skuNext: batch.skuNext + numbered })]
       : [];
   return { ids: creates.map(({ id }) => id), edits: [...counted, ...creates] };
 }

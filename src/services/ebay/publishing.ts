@@ -1,5 +1,4 @@
 import { listingHash, type ItemView } from '../../domain/itemView';
-import { isUploaded } from '../../domain/photos';
 import type { CallReply } from '../../types/calls';
 import type { ListingTerms } from '../../types/ebay';
 import { reasonOf, type FaultReason } from '../../types/fault';
@@ -28,7 +27,7 @@ export async function publishItems(
     for (let view = queue.shift(); view && !signal.aborted; view = queue.shift()) {
       const review = {
         hash: listingHash(view),
-        photoKeys: view.photos.filter(isUploaded).map(({ key }) => key),
+        photoKeys: view.uploadedKeys,
         terms,
       };
       const result: PublishResult = await call('ebayPublish', { itemId: view.id, review }).catch(

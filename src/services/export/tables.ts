@@ -23,8 +23,12 @@ async function csvTables(
   const head = encoder.encode(csvHead(destination, dialect));
   const tables: Table[] = [];
   let size = 0;
+  let room = new Uint8Array();
   for (const some of chunk(rows, ROWS_A_STEP)) {
-    const bytes = encoder.encode(csvBody(destination, dialect, some));
+    const text = csvBody(destination, dialect, some);
+    // With room to spare, the text is read once, where `encode` reads it twice.
+    if (room.length < text.length * 3) room = new Uint8Array(text.length * 4);
+    const bytes = room.slice(0, encoder.encodeInto(text, room).written);
     if (!tables.length || size + bytes.length > (destination.maxBytes ?? Infinity)) {
       tables.push({ extension: 'csv', chunks: [head] });
       size = head.length;

@@ -1,3 +1,4 @@
+import { lotAfter, skuAt } from '../../domain/numbering';
 import { arrange } from '../../domain/photos';
 import type { Edit } from '../../types/changes';
 import { Fault } from '../../types/fault';
@@ -17,8 +18,14 @@ export function movePhotos({ catalog }: Workspace, photos: readonly Photo[], ite
 export function splitItemAt(workspace: Workspace, photo: Photo): Edit[] {
   const view = workspace.catalog.item(photo.itemId);
   if (!view) return [];
-  const { batchId, condition, location, consignor } = view.item;
-  const { ids, edits } = newItems(workspace, batchId, [{ condition, location, consignor }]);
+  const { batchId, condition, location, consignor, sku } = view.item;
+  const batch = workspace.store.get('batches', batchId);
+  // Once later lots have their numbers, the new one slips in beside its neighbour.
+  const lot =
+    sku && batch?.skuNext && skuAt(batch, -1) !== sku && lotAfter(sku, workspace.catalog.itemsOf(batchId));
+  const { ids, edits } = newItems(workspace, batchId, [
+    { condition, location, consignor, ...(lot && { sku: lot }) },
+  ]);
   return [
     ...edits,
     ...arrange(ids[0]!, view.photos.slice(view.photos.findIndex(({ id }) => id === photo.id))),

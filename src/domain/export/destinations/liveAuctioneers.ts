@@ -13,7 +13,7 @@ import {
   repeatsSku,
   warns,
 } from '../checks';
-import type { Destination, ExportOptions } from '../destination';
+import { linksOf, type Destination, type ExportOptions } from '../destination';
 import { as, text } from '../fields';
 
 const LOTS_A_SALE = 1250;
@@ -36,7 +36,7 @@ export function liveAuctioneers(
     as('Quantity', 'quantity'),
   ];
   const images = range(withPhotos || photoLinks ? mostPhotos : 0).map((index) =>
-    text(`ImageFile.${index + 1}`, (row) => (withPhotos ? row.photoFiles : row.links)[index] ?? null),
+    text(`ImageFile.${index + 1}`, (row) => (withPhotos ? row.photoFiles : linksOf(row))[index] ?? null),
   );
   return {
     dialect: { delimiter: ',', point: '.', newline: '\r\n', forSpreadsheets: false },

@@ -11,7 +11,7 @@ import {
   repeatsSku,
   warns,
 } from '../checks';
-import type { Destination, ExportOptions, Row } from '../destination';
+import { linksOf, type Destination, type ExportOptions, type Row } from '../destination';
 import { as, text } from '../fields';
 
 // Rows that share a handle become one product, so the item's id keeps two of the same title apart.
@@ -36,15 +36,17 @@ export function shopify({ site }: ExportOptions): Destination {
       text('Inventory tracker', () => 'shopify'),
       as('Inventory quantity', 'quantity'),
       as('Weight value (grams)', 'weight'),
-      text('Product image URL', ({ links }) => links[0] ?? null),
-      text('Image position', ({ links }) => (links.length ? 1 : null)),
+      text('Product image URL', (row) => linksOf(row)[0] ?? null),
+      text('Image position', (row) => (linksOf(row).length ? 1 : null)),
     ],
     furtherRows: (row) =>
-      row.links.slice(1).map((url, index) => ({
-        'URL handle': handleOf(row),
-        'Product image URL': url,
-        'Image position': index + 2,
-      })),
+      linksOf(row)
+        .slice(1)
+        .map((url, index) => ({
+          'URL handle': handleOf(row),
+          'Product image URL': url,
+          'Image position': index + 2,
+        })),
     readsLink: isSecureLink,
     maxBytes: 14_000_000,
     checks: [
