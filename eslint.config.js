@@ -31,7 +31,7 @@ module.exports = defineConfig([
   expo,
   { rules: { 'import/no-restricted-paths': ['error', { zones }] } },
   {
-    files: ['test/**', 'bench/**', 'scripts/**', '**/*.config.js'],
+    files: ['test/**', 'bench/**', 'scripts/**', '**/*.js'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
 ]);

@@ -26,7 +26,7 @@ script(async () => {
     .flatten(margin)
     .extend(margin)
     .flop();
-  await camera.show(await label.png().toBuffer(), { top: 0.41, background: '#444' });
+  await camera.show(await label.png().toBuffer(), { background: '#444' });
 
   const browser = await chromium.launch(camera.launchOptions);
   const phone = await BrowserPhone.open(browser, { colorScheme: 'dark' });

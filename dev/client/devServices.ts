@@ -9,12 +9,12 @@ import { createFolderMediaStore } from './folderMediaStore';
 import { createServerMediaStore } from './serverMediaStore';
 
 function platformParts() {
-  // An import at the top would put the browser's barcode reader into the phones' bundles.
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
-  if (Platform.OS === 'web')
-    return (
-      require('../browser/browserParts') as typeof import('../browser/browserParts')
-    ).createBrowserParts();
+  if (Platform.OS === 'web') {
+    // An import at the top would put the browser's barcode reader into the phones' bundles.
+    // eslint-disable-next-line @typescript-eslint/no-require-imports
+    const browser: typeof import('../browser/browserParts') = require('../browser/browserParts');
+    return browser.createBrowserParts();
+  }
   return { ...createPhoneStorage(), origin: `http://${Constants.expoConfig?.hostUri}` };
 }
 

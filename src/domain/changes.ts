@@ -1,9 +1,12 @@
-import { clamp, difference, union } from 'es-toolkit';
+import { clamp, difference, pick, union } from 'es-toolkit';
+import type { ZodType } from 'zod';
 import type { Change, Edit } from '../types/changes';
+import { Fault } from '../types/fault';
 import { LIMITS } from '../types/limits';
 import {
   envelopeSchema,
   FORMAT_VERSION,
+  OWNER_FIELDS,
   RECORD_SCHEMAS,
   type Collection,
   type Doc,
@@ -41,6 +44,24 @@ export function readDoc(collection: Collection, raw: unknown): Doc | undefined {
   const schema = (raw as Doc | null | undefined)?.deleted ? envelopeSchema : RECORD_SCHEMAS[collection];
   const { data } = schema.safeParse(raw);
   return data && { ...(raw as object), ...data };
+}
+
+/** Throws for an edit that the security rules would refuse. */
+export function checkEdit(edit: Edit): void {
+  if (!('fields' in edit)) return;
+  const shape: Record<string, ZodType> = OWNER_FIELDS[edit.collection].shape;
+  const names = [...Object.keys(edit.fields), ...(edit.op === 'create' ? Object.keys(shape) : [])];
+  const bad = names.find((name) => !shape[name]?.safeParse(edit.fields[name]).success);
+  if (bad || Object.values(edit.fields).includes(undefined))
+    throw new Fault('invalid', `${edit.collection}.${bad}`);
+}
+
+/** What undoes an edit. A delete has no inverse: it is taken out of the queue instead. */
+export function inverseOf(edit: Edit, before: Doc | undefined): Edit[] {
+  if (!before) return [remove(edit.collection, edit.id)];
+  if (edit.op === 'add') return [addQuantity(edit.id, -edit.amount)];
+  if (!('fields' in edit) || before.deleted) return [];
+  return [{ ...edit, op: 'patch', fields: pick(before, Object.keys(edit.fields)) }];
 }
 
 export function includesChange(doc: Doc | undefined, { writer, seq }: Change): boolean {

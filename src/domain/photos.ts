@@ -16,6 +16,10 @@ export type PhotoRef = Pick<Photo, 'id' | 'key' | 'remoteKey'>;
 
 export const isUploaded = (photo: PhotoRef) => photo.remoteKey === photo.key;
 
+/** Names some pixels in one place in Drive. New pixels, another item or another folder each need a copy. */
+export const driveKeyOf = ({ itemId, key }: Photo, folderId: string | null | undefined) =>
+  `${folderId}/${itemId}/${key}`;
+
 export function mediaKey(uid: string, uuid: string): string {
   return `${uid}/${uuid}.jpg`;
 }

@@ -16,9 +16,9 @@ export interface CameraRead {
   cornerPoints?: { x: number; y: number }[];
 }
 
-/** The scan frame of a camera view: a little above its middle, clear of the controls, with the middle inside. */
+/** The frame is centred, because Android turns its reads about the middle when the phone is held sideways. */
 export function frameIn({ width, height }: Pick<Frame, 'width' | 'height'>): Frame {
-  return { x: width * 0.1, y: height * 0.27, width: width * 0.8, height: height * 0.28 };
+  return { x: width * 0.08, y: height * 0.3, width: width * 0.84, height: height * 0.4 };
 }
 
 function isInside({ cornerPoints = [] }: CameraRead, frame: Frame): boolean {

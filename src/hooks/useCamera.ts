@@ -1,11 +1,14 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useCameraPermissions, type CameraView } from 'expo-camera';
 import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
+import { useStore } from 'zustand';
 import { createShutterQueue } from '../services/photos/shutterQueue';
+import { useNavigate } from './useNavigate';
 import { useSession } from './useSession';
 
-/** Shares of the camera's range. Pro iPhones cannot focus closely, so small barcodes need a step back and a zoom. */
-const ZOOMS = [0, 0.15, 0.3];
+/** Shares of the camera's range, which is linear on Android and exponential on iOS. */
+const ZOOMS = Platform.OS === 'android' ? [0, 0.3, 0.5] : [0, 0.15, 0.3];
 const SHOT = { quality: 0.92, imageType: 'jpg', shutterSound: false } as const;
 
 export type CameraControl = ReturnType<typeof useCamera>;
@@ -19,22 +22,25 @@ export function useCamera() {
   const [broken, setBroken] = useState(false);
   const [torch, setTorch] = useState(false);
   const [zoomStep, setZoomStep] = useState(0);
-  const [queueShot] = useState(createShutterQueue);
+  const [shots] = useState(createShutterQueue);
+
+  // Taking the camera away would lose the shots that it is still working on.
+  const navigation = useNavigate();
+  const shooting = useStore(shots.state, ({ asked, settled }) => asked > settled);
+  usePreventRemove(shooting, ({ data }) => void shots.idle().then(() => navigation.dispatch(data.action)));
 
   // The seller may come back from the phone's settings with the camera allowed.
   useEffect(() => network.onForeground(recheck), [network, recheck]);
   useEffect(() => (focused ? stayAwake() : undefined), [focused, stayAwake]);
 
+  function stateNow() {
+    if (broken) return 'broken';
+    if (!permission?.granted) return permission ? 'denied' : 'asking';
+    return focused || shooting ? 'on' : 'paused';
+  }
+
   return {
-    state: broken
-      ? 'broken'
-      : permission?.granted
-        ? focused
-          ? 'on'
-          : 'paused'
-        : permission
-          ? 'denied'
-          : 'asking',
+    state: stateNow(),
     ready: view !== null && view === readyView,
     viewProps: {
       ref: attach,
@@ -47,6 +53,6 @@ export function useCamera() {
     zoomStep,
     toggleTorch: () => setTorch(!torch),
     stepZoom: () => setZoomStep((zoomStep + 1) % ZOOMS.length),
-    takePicture: () => queueShot(() => view!.takePictureAsync(SHOT)),
+    takePicture: () => shots.add(() => view!.takePictureAsync(SHOT)),
   } as const;
 }

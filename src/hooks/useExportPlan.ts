@@ -11,7 +11,11 @@ export function useLayout() {
 }
 
 /** What the remembered choices would make of these items. */
-export function useExportPlan(views: readonly ItemView[], categoryId: string | null) {
+export function useExportPlan(
+  views: readonly ItemView[],
+  batch: readonly ItemView[],
+  categoryId: string | null,
+) {
   const { mediaStore } = useSession();
   const { site } = useDefaults();
   const [destination] = usePreference('destination');
@@ -23,11 +27,12 @@ export function useExportPlan(views: readonly ItemView[], categoryId: string | n
       planExport(views, destination, {
         site,
         layout,
+        batch,
         categoryId,
         photoLinks,
         withPhotos,
         urlFor: mediaStore && ((key) => mediaStore.urlFor(key)),
       }),
-    [views, destination, site, layout, categoryId, photoLinks, withPhotos, mediaStore],
+    [views, batch, destination, site, layout, categoryId, photoLinks, withPhotos, mediaStore],
   );
 }

@@ -12,7 +12,10 @@ import { useStop } from './useStop';
 import { useTask } from './useTask';
 
 /** Writes a plan's files and hands them to `deliver`. `progress` is null while nothing is being written. */
-export function useExportRun(batch: Batch, deliver: (result: ExportResult) => Promise<void> | void) {
+export function useExportRun(
+  batch: Batch,
+  deliver: (result: ExportResult, onShared: () => unknown) => Promise<void>,
+) {
   const { files, photoFiles, preferences, stayAwake } = useSession();
   const commit = useCommit();
   const { newSignal, stop } = useStop();
@@ -39,14 +42,15 @@ export function useExportRun(batch: Batch, deliver: (result: ExportResult) => Pr
       letSleep();
       setProgress(null);
     });
-    await deliver(result);
     // A phone does not say whether the share sheet was cancelled, so the mark can be undone.
     const marks = plan.rows
       .filter(({ view }) => !view.item.exportedAt)
       .map(({ view }) => patch('items', view.id, { exportedAt: now }));
-    await commit(
-      [patch('batches', batch.id, { lastExportAt: now }), ...marks],
-      t('exporting.marked', { count: plan.rows.length }),
+    await deliver(result, () =>
+      commit(
+        [patch('batches', batch.id, { lastExportAt: now }), ...marks],
+        t('exporting.marked', { count: plan.rows.length }),
+      ),
     );
   });
 

@@ -1,8 +1,14 @@
 import { patch } from '../domain/changes';
+import { outdatedBy } from '../domain/ebay/review';
 import type { Fields } from '../types/records';
 import { useCommit } from './useCommit';
+import { useSession } from './useSession';
 
 export function useItemEdit(itemId: string) {
   const commit = useCommit();
-  return (fields: Fields<'items'>, done?: string) => commit([patch('items', itemId, fields)], done);
+  const { catalog } = useSession();
+  return (fields: Fields<'items'>, done?: string) => {
+    const view = catalog.item(itemId);
+    return commit([patch('items', itemId, { ...(view && outdatedBy(view, fields)), ...fields })], done);
+  };
 }

@@ -1,4 +1,4 @@
-import { isUploaded } from '../domain/photos';
+import { driveKeyOf, isUploaded } from '../domain/photos';
 import type { Photo } from '../types/records';
 import { useRecord } from './useCatalog';
 import { useOnline, useSession } from './useSession';
@@ -18,7 +18,7 @@ export function usePhotoState(photo: Photo) {
     if (uploadTrouble?.gaveUp) return { state: 'failed', reason: uploadTrouble.reason } as const;
     return { state: online && mediaStore ? 'uploading' : 'local' } as const;
   }
-  if (photo.driveKey === photo.key) return { state: 'inDrive' } as const;
+  if (photo.driveKey === driveKeyOf(photo, drive?.folderId)) return { state: 'inDrive' } as const;
   if (driveFault) return { state: 'driveFailed', reason: driveFault } as const;
   return { state: drive?.connected && drive.folderId ? 'toDrive' : 'uploaded' } as const;
 }

@@ -37,10 +37,7 @@ export function usePublishReview(views: readonly ItemView[]) {
   const needsWeight = !!policies.data?.shipping.find(({ id }) => id === terms.shipping)?.calculated;
   const gapsIn = (view: ItemView) => gapsOf(view, rulesOf(view)?.data, currency, needsWeight);
   const ready = views.filter(
-    (view) =>
-      canPublish(view) &&
-      !['published', 'pending'].includes(results[view.id]?.status ?? '') &&
-      !gapsIn(view).length,
+    (view) => canPublish(view) && results[view.id]?.status !== 'published' && !gapsIn(view).length,
   );
 
   const sending = useTask(async (reviewed: ItemView[]) => {

@@ -46,7 +46,9 @@ export function useScanRun(batchId: string) {
       shoot: (...args: Parameters<typeof run.shoot>) => attempt(run.shoot(...args)),
       undo: () =>
         attempt(
-          run.undo().then(({ movedPhotos: count }) => count && say(t('scanner.photosMovedBack', { count }))),
+          run
+            .undo()
+            .then((undone) => undone && say(t(`scanner.undone.${undone.photos}`, { count: undone.count }))),
         ),
     };
   });

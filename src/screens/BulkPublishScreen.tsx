@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import { errorsOf, listingIdOf, outcomeOf } from '../components/ebay/listingWords';
 import { TermsForm } from '../components/ebay/TermsForm';
 import { ItemRow } from '../components/item/ItemRow';
@@ -15,14 +16,24 @@ export function BulkPublishScreen({ navigation, route }: ScreenProps<'BulkPublis
   const review = usePublishReview(views);
   const { results, ready, sending, preparing, needsWeight } = review;
   const published = views.filter((view) => listingIdOf(view, results[view.id])).length;
+  const notices = uniq(
+    Object.values(results).flatMap((result) => (result.status === 'published' && result.notice) || []),
+  );
   const stuck = views.length - published - ready.length;
   const behind = ready.filter(({ photos, uploadedKeys }) => uploadedKeys.length < photos.length).length;
 
   function renderItem({ item: view }: { item: ItemView }) {
     const [gap] = preparing ? [] : review.gapsIn(view);
+    const { categoryId, categoryName, ebayConditionId } = view.item;
+    const condition = review.rulesOf(view)?.data?.conditions.find(({ id }) => id === ebayConditionId);
     const note =
       outcomeOf(view, results[view.id]) ??
-      (gap && ({ tone: 'warning', label: t(`publish.gaps.${gap}`) } as const));
+      (gap
+        ? ({ tone: 'warning', label: t(`publish.gaps.${gap}`) } as const)
+        : ({
+            tone: 'success',
+            label: dotted(t('status.ready'), categoryName ?? categoryId, condition?.name),
+          } as const));
     const open = (itemId: string) =>
       view.item.marketListingId
         ? navigation.navigate('Item', { itemId })
@@ -54,6 +65,9 @@ export function BulkPublishScreen({ navigation, route }: ScreenProps<'BulkPublis
       {!sending && published < views.length && (
         <TermsForm review={review} errors={views.flatMap((view) => errorsOf(view, results[view.id]))} />
       )}
+      {notices.map((text) => (
+        <Notice key={text} text={text} />
+      ))}
       {behind > 0 && <Notice tone="warning" text={t('publish.itemsBehind', { count: behind })} />}
       <Text kind="label">
         {preparing

@@ -31,7 +31,7 @@ export function ExportScreen({ navigation, route }: ScreenProps<'Export'>) {
     };
   }, [all, part]);
   const scope = part && onlyPart ? 'part' : onlyNew && batch?.lastExportAt ? 'fresh' : 'all';
-  const plan = useExportPlan(scopes[scope], batch?.categoryId ?? null);
+  const plan = useExportPlan(scopes[scope], all, batch?.categoryId ?? null);
   if (!batch) return <Gone />;
 
   const scopeChip = (name: typeof scope, label: string) => (

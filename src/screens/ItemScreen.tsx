@@ -6,7 +6,7 @@ import { AiButton } from '../components/item/AiButton';
 import { ItemDetails } from '../components/item/ItemDetails';
 import { ItemDock } from '../components/item/ItemDock';
 import { ItemText } from '../components/item/ItemText';
-import { nameOf } from '../components/item/itemWords';
+import { deletionWarning, nameOf } from '../components/item/itemWords';
 import { LookupNotice } from '../components/item/LookupNotice';
 import { PriceAndQuantity } from '../components/item/PriceAndQuantity';
 import { ProductPanel } from '../components/item/ProductPanel';
@@ -44,7 +44,7 @@ export function ItemScreen({ navigation, route }: ScreenProps<'Item'>) {
   };
   const askFirst = () =>
     showConfirm(t('item.deleteTitle'), {
-      body: t('batches.staysLive'),
+      body: deletionWarning([view]),
       action: t('common.delete'),
       onConfirm: erase,
     });

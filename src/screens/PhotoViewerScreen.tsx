@@ -32,7 +32,7 @@ function FullPhoto({ photo, size: { width, height } }: { photo: Photo; size: Siz
   );
 }
 
-export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>) {
+export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewer'>) {
   const { itemId, photoId } = route.params;
   const view = useItem(itemId);
   const photos = view?.photos ?? [];
@@ -59,9 +59,16 @@ export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>) {
       dock={
         <Row style={styles.tools}>
           <IconButton bare icon="chevron-back" label={t('photos.previous')} onPress={() => step(-1)} />
-          {[rotate, crop, erase].map((action) => (
+          {[rotate, crop].map((action) => (
             <IconButton key={action.icon} {...action} />
           ))}
+          <IconButton
+            {...erase}
+            onPress={() => {
+              erase.onPress();
+              navigation.goBack();
+            }}
+          />
           <IconButton bare icon="chevron-forward" label={t('photos.next')} onPress={() => step(1)} />
         </Row>
       }

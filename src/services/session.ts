@@ -68,7 +68,7 @@ export async function openSession(phone: Phone, account: Account) {
     async close() {
       closed = true;
       link.close();
-      await Promise.all(background.map((part) => part.stop()));
+      await Promise.all([photoIntake.idle(), ...background.map((part) => part.stop())]);
     },
     /** Removes this account's copy from the phone. */
     async erase() {

@@ -19,4 +19,6 @@ export const LIMITS = {
   photos: 12,
   codesPerCall: 25,
   pastedCodes: 5000,
+  /** Deleting more items than this asks for more care. */
+  deletedLightly: 20,
 } as const;

@@ -70,7 +70,11 @@ export const OWNER_FIELDS = {
     categoryId: orNull(categoryIdSchema),
     categoryName: text(LIMITS.name),
     ebayConditionId: text(10),
-    specifics: orNull(z.record(z.string(), z.string().max(LIMITS.attribute))),
+    specifics: orNull(
+      z
+        .record(z.string(), z.string().max(LIMITS.attribute))
+        .refine((all) => Object.keys(all).length <= LIMITS.specifics),
+    ),
     weightGrams: orNull(z.int().min(0).max(LIMITS.grams)),
     exportedAt: orNull(z.int()),
   }),
@@ -128,7 +132,7 @@ export const RECORD_SCHEMAS = {
   }),
   photos: envelopeSchema.extend({
     ...OWNER_FIELDS.photos.shape,
-    /** The key whose pixels are in Drive. */
+    /** What is in Drive; see `driveKeyOf`. */
     driveKey: orNull(z.string()),
     driveFileId: orNull(z.string()),
     driveError: orNull(faultReasonSchema.catch('drive_failed')),
@@ -151,7 +155,6 @@ export type Fields<C extends Collection> = Partial<z.infer<(typeof OWNER_FIELDS)
 export type Batch = Stored<'batches'>;
 export type Item = Stored<'items'>;
 export type Photo = Stored<'photos'>;
-export type Connection = Stored<'connections'>;
 
 /** The counter on `users/{uid}`: the latest revision, and the latest of each collection. */
 export const headSchema = z.object({

@@ -98,6 +98,21 @@ test('each other screen opens on an item', async () => {
   expect(camera().onBarcodeScanned).toBeUndefined();
 });
 
+test('closing the scanner waits for a shot that the camera is still taking', async () => {
+  await open();
+  await tap('Shelf', 'Scan');
+  screen.UNSAFE_getByType(CameraView).instance.takePictureAsync = () =>
+    new Promise((resolve) => setTimeout(resolve, 3000, { uri: 'slow' }));
+  await act(async () => camera().onCameraReady());
+  await tap('Take a photo', 'Close the camera');
+  expect(screen.UNSAFE_queryAllByType(CameraView)).toHaveLength(1);
+  await wait(5);
+  expect([screen.UNSAFE_queryAllByType(CameraView).length, [...services.objects.values()]]).toEqual([
+    0,
+    ['jpeg(slow)'],
+  ]);
+});
+
 test('a denied camera leads to the phone’s settings', async () => {
   useCameraPermissions.mockReturnValue([{ granted: false }, recheck, recheck]);
   services.picker.fromSystemCamera.mockRejectedValue(new Fault('camera_denied'));

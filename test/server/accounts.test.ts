@@ -102,9 +102,10 @@ test('whoever registered a password on another person’s address gets nothing',
 });
 
 describe('the callable functions', () => {
-  const callables = Object.keys(functions).filter((name) => functions[name].__endpoint.callableTrigger);
+  const byName = { ...functions };
+  const callables = Object.keys(byName).filter((name) => byName[name].__endpoint.callableTrigger);
   const answer = (name, token, data) =>
-    functions[name]
+    byName[name]
       .run({ data, auth: token && { uid: 'someone', token }, rawRequest: { get: () => '' } })
       .catch(({ code }) => code);
 

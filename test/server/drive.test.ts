@@ -56,9 +56,11 @@ test('a dead refresh token asks for a new connection', async () => {
   ]);
 });
 
-test('the folders offered are the seller’s own, from every page', async () => {
-  const { call, copy } = await sellerWith({ photos: 1 });
+test('the folders offered are the seller’s own, from every page, and a new one gets earlier photos', async () => {
+  const { call, copy, paths } = await sellerWith({ photos: 1 });
   await copy(0);
   for (const name of ['Two', 'Three', 'Two']) await call('drivePickFolder', { name });
   expect((await call('driveFolders', {})).map(({ name }) => name)).toEqual(['Stock', 'Two', 'Three']);
+  await copy(0);
+  expect((await paths()).at(-1)).toMatch(/^Two\/.*_1\.jpg$/);
 });

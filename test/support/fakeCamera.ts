@@ -1,12 +1,13 @@
-import { existsSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { findChromium } from '../../dev/run/prerequisites';
 import { drawPicture } from '../../dev/samples/pictures';
 import { barcodeSvg } from '../../dev/standIns/homePage';
 
 /** The video that Chromium's camera plays. It reads the file for each frame, so the picture can change at any time. */
-export function createFakeCamera(file: string, width = 540, height = 960) {
-  async function show(picture: Buffer | string, { top = 0.44, share = 0.6, background = 'white' } = {}) {
+export function createFakeCamera(file: string, width = 540, height = 720) {
+  let flag = 'w';
+  async function show(picture: Buffer | string, { top = 0.5, share = 0.6, background = 'white' } = {}) {
     const { data: input, info } = await sharp(picture)
       .resize(Math.round(width * share), Math.round(height * 0.8), { fit: 'inside' })
       .png()
@@ -22,9 +23,8 @@ export function createFakeCamera(file: string, width = 540, height = 960) {
       .toBuffer();
     const luma = await sharp(scene).flatten().greyscale().raw().toBuffer();
     const header = Buffer.from(`YUV4MPEG2 W${width} H${height} F5:1 Ip A1:1 C420jpeg\nFRAME\n`);
-    writeFileSync(file, Buffer.concat([header, luma, Buffer.alloc(luma.length / 2, 128)]), {
-      flag: existsSync(file) ? 'r+' : 'w',
-    });
+    writeFileSync(file, Buffer.concat([header, luma, Buffer.alloc(luma.length / 2, 128)]), { flag });
+    flag = 'r+';
   }
 
   return {

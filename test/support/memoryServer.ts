@@ -4,9 +4,9 @@ import { Fault } from '../../src/types/fault';
 const copy = (value) => JSON.parse(JSON.stringify(value));
 
 /** One account's Firestore, in memory. `travel` runs before each request and each reply, and may wait or throw. */
-export function createMemoryServer() {
-  const docs = new Map();
-  const head = { rev: 0, changed: {} };
+export function createMemoryServer(records = {}, user = { rev: 0, changed: {} }) {
+  const docs = new Map(Object.entries(records));
+  const head = copy(user);
   const watchers = new Set();
   const all = (collection) =>
     [...docs].filter(([key]) => key.startsWith(`${collection}/`)).map(([, doc]) => doc);

@@ -118,7 +118,10 @@ describe('eBay drafts', () => {
 });
 
 test('Shopify gets a lasting handle for each item, a quoted cell for a line break, and a row for each further photo', async () => {
-  const views = lots({ photos: 3, description: 'One,\ntwo' }, {});
+  const views = lots(
+    { photos: 3, description: 'One,\ntwo', condition: 'new' },
+    { condition: 'for_parts', code: '036000291452', rejectedCode: '036000291452' },
+  );
   const rows = readCsv((await exportTo('shopify', views)).bytes);
   const [first, second] = [rows[0]['URL handle'], rows[3]['URL handle']];
   expect(rows.map((row) => [row['URL handle'], row.Title, row.Status, row['Image position']])).toEqual([
@@ -128,6 +131,7 @@ test('Shopify gets a lasting handle for each item, a quoted cell for a line brea
     [second, 'Acme Drill', 'draft', '1'],
   ]);
   expect(first).not.toBe(second);
+  expect(rows[3]).toMatchObject({ Barcode: '', Description: '<p>Works.<br><br>Condition: For parts</p>' });
   expect(rows[0].Description).toBe('<p>One,<br>two</p>');
   expect(readCsv((await exportTo('shopify', [views[1]])).bytes)[0]['URL handle']).toBe(second);
 });
@@ -159,6 +163,13 @@ describe('LiveAuctioneers', () => {
       'ImageFile.2': '2_2.jpg',
     });
     expect(Object.keys(files)).toContain('2_2.jpg');
+  });
+
+  test('finds a lot number that is repeated outside the part exported', async () => {
+    const batch = lots({ sku: '7' }, { sku: '7' }, {});
+    expect((await exportTo('liveAuctioneers', batch.slice(1), { batch })).findings).toEqual({
+      repeated_sku: 'blocks 0',
+    });
   });
 
   test('finds each thing that would fail the upload', async () => {

@@ -1,5 +1,5 @@
 import { applyPattern, numberAll } from '../../src/domain/bulkEdits';
-import { conditionIdFor, specificsFor } from '../../src/domain/ebay/review';
+import { conditionIdFor, outdatedBy, specificsFor } from '../../src/domain/ebay/review';
 import { searchItems, sortItems } from '../../src/domain/itemQuery';
 import { fetchedFrom } from '../../src/domain/itemValues';
 import { listingHash, viewOf } from '../../src/domain/itemView';
@@ -113,6 +113,17 @@ describe('fitting an eBay category', () => {
   ])('a book that is %s becomes %s', (condition, id) =>
     expect(conditionIdFor(aView({ condition }), books)).toBe(id),
   );
+
+  test('specifics do not outlive the match or the field that they came from', () => {
+    const view = aView({ code, fetched, categoryId: '1', specifics: { Brand: 'Acme', Language: 'English' } });
+    expect([{ brand: 'Other' }, { notes: 'x' }, { code }].map((fields) => outdatedBy(view, fields))).toEqual([
+      { specifics: { Language: 'English' } },
+      {},
+      {},
+    ]);
+    for (const fields of [{ rejectedCode: code }, { code: null }])
+      expect(outdatedBy(view, fields)).toMatchObject({ specifics: null, categoryId: null });
+  });
 
   test('required specifics are filled from what is known, keeping the seller’s own and eBay’s lists', () => {
     const aspect = (name, values = []) => ({ name, values, required: true, listedOnly: values.length > 0 });

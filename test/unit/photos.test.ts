@@ -159,6 +159,23 @@ test('a second phone links to uploaded photos, and never uploads those of the fi
   expect(second.mediaStore.put).not.toHaveBeenCalled();
 });
 
+test('a crop cannot be removed on a phone that lacks the original, which the first phone keeps', async () => {
+  const crop = (on, square) => on.photoIntake.reframe(photos()[0].id, ({ turns }) => ({ turns, square }));
+  await phone.shoot('1').then(() => crop(phone, true));
+  await pass(5);
+  const second = await launch(createFakeServices(services.server));
+  await expect(crop(second, false)).rejects.toMatchObject({ reason: 'photo_elsewhere' });
+  await pass(5);
+  expect([...services.files.disk.values()]).toContain('jpeg(1)');
+});
+
+test('a photo still being saved does not outlive the erasing of its account', async () => {
+  services.imaging.prepare.mockImplementation(after(3, services.imaging.prepare.getMockImplementation()));
+  void phone.shoot('late');
+  await Promise.all([phone.close().then(phone.erase), pass(10)]);
+  expect([services.files.disk.size, services.storage.data.size]).toEqual([0, 0]);
+});
+
 test('with no media store, photos stay readable on the phone and nothing waits or fails', async () => {
   phone = await launch({ ...createFakeServices(), mediaStore: null });
   await phone.shoot('1');

@@ -3,6 +3,7 @@ import { seriesCode } from '../../dev/samples/products';
 import { parseBarcode } from '../../src/domain/barcode';
 import { patch } from '../../src/domain/changes';
 import { addCodes, removeItems } from '../../src/services/catalog/itemEdits';
+import { createShutterQueue } from '../../src/services/photos/shutterQueue';
 import { workStatusOf } from '../../src/services/sync/workStatus';
 import { createFakeServices, launch, pass } from '../support/fakePhone';
 import { aProduct, aPublishState, aQuote } from '../support/records';
@@ -81,6 +82,44 @@ describe('shooting', () => {
     expect(shelf()).toEqual([
       [A, 1, 1],
       [B, 1, 0],
+    ]);
+  });
+
+  test('Undo of the first scan takes back its code and keeps its photos', async () => {
+    await phone.scan(A, 'camera');
+    await phone.shoot('front', 'back');
+    await phone.run.undo();
+    expect(shelf()).toEqual([[null, 1, 2]]);
+  });
+
+  test('Undo acts once, on the scan that was showing when it was tapped', async () => {
+    for (const code of [A, A, A]) await phone.scan(code);
+    await Promise.all([phone.run.undo(), phone.run.undo(), phone.scan(B)]);
+    expect(shelf()).toEqual([
+      [A, 2, 0],
+      [B, 1, 0],
+    ]);
+  });
+
+  test('an item that got its photos back is not counted up by its own barcode', async () => {
+    for (const code of [A, B]) await phone.scan(code, 'camera');
+    await phone.shoot('front').then(phone.run.undo);
+    await phone.scan(A, 'camera');
+    expect(shelf()).toEqual([[A, 1, 1]]);
+  });
+
+  test('a camera that never answers fails that shot and takes the next', async () => {
+    const { add } = createShutterQueue();
+    const shots = Promise.allSettled([
+      add(() => new Promise(() => {})),
+      add(async () => undefined),
+      add(async () => 'picture'),
+    ]);
+    await pass(20);
+    expect((await shots).map(({ value, reason }) => value ?? reason.reason)).toEqual([
+      'camera_failed',
+      'camera_failed',
+      'picture',
     ]);
   });
 

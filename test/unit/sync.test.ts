@@ -121,6 +121,15 @@ test.each([
   expect([after.items().length, workStatusOf(after).setAside]).toEqual([2, 0]);
 });
 
+test('an unreadable change is reported until it is dismissed', async () => {
+  const services = createFakeServices();
+  services.storage.data.set('v1/me/change/lost-1', '{"op":');
+  const phone = await launch(services);
+  expect(workStatusOf(phone).setAside).toBe(1);
+  await phone.store.dismissSetAside().then(phone.close);
+  expect(workStatusOf(await launch(services)).setAside).toBe(0);
+});
+
 test('a refused record is parked alone and shown, and a new edit sends it', async () => {
   const phone = await launch(createFakeServices());
   phone.server.refuses = ({ title }) => title === 'bad';

@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import { fileLabelOf } from '../../../src/domain/export/photoNames';
-import { inOrder, isUploaded } from '../../../src/domain/photos';
+import { driveKeyOf, inOrder, isUploaded } from '../../../src/domain/photos';
 import { Fault, reasonOf } from '../../../src/types/fault';
 import { atomically } from '../platform/atomically';
 import type { OwnerHandler } from '../platform/calls';
@@ -76,7 +76,8 @@ export const copyToDrive: OwnerHandler<'driveCopy'> = async ({ photoId }, { uid 
   const item = photo && (await readRecord(uid, 'items', photo.itemId));
   const batch = item && (await readRecord(uid, 'batches', item.batchId));
   if (!batch || !isUploaded(photo)) throw new Fault('unsent');
-  if (photo.driveKey === photo.key) return { fileId: photo.driveFileId! };
+  const driveKey = driveKeyOf(photo, connection?.folderId);
+  if (photo.driveKey === driveKey) return { fileId: photo.driveFileId! };
 
   try {
     const label = fileLabelOf(item);
@@ -88,7 +89,7 @@ export const copyToDrive: OwnerHandler<'driveCopy'> = async ({ photoId }, { uid 
       return ensure(uid, drive, { parent, name: `${label}_${place}.jpg`, key: photo.key });
     });
     await changeRecord(uid, 'photos', photoId, () => ({
-      driveKey: photo.key,
+      driveKey,
       driveFileId: fileId,
       driveError: null,
     }));

@@ -1,3 +1,4 @@
+import { productCodeOf } from '../../../src/domain/buyerFacts';
 import type { ItemView } from '../../../src/domain/itemView';
 import type { ListingError, ListingField, ListingTerms } from '../../../src/types/ebay';
 import type { CodeType } from '../../../src/types/records';
@@ -31,7 +32,8 @@ export const listingError = (field: ListingField | null, message: string): Listi
   twinId: null,
 });
 
-export function listingOf({ item, values }: ItemView, terms: ListingTerms, photoKeys: string[]): Listing {
+export function listingOf(view: ItemView, terms: ListingTerms, photoKeys: string[]): Listing {
+  const { item, values } = view;
   return {
     terms,
     photoKeys,
@@ -41,7 +43,7 @@ export function listingOf({ item, values }: ItemView, terms: ListingTerms, photo
     quantity: item.quantity,
     categoryId: item.categoryId!,
     conditionId: item.ebayConditionId,
-    code: item.rejectedCode === item.code ? null : item.code,
+    code: productCodeOf(view),
     codeType: item.codeType,
     sku: item.sku?.trim() ?? '',
     specifics: Object.entries(item.specifics ?? {}).filter(([, value]) => value.trim()),

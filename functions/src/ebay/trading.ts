@@ -4,7 +4,6 @@ import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import { convert } from 'html-to-text';
 import { uniqBy } from 'es-toolkit';
 import { z } from 'zod';
-import { localUseOf } from '../../../src/domain/barcode';
 import { EBAY_SITES } from '../../../src/domain/ebay/sites';
 import { ouncesOf } from '../../../src/domain/ebay/weight';
 import { plainAmount } from '../../../src/domain/money';
@@ -68,7 +67,7 @@ const parser = new XMLParser({
 // North American sites take every code as a UPC, and European ones as an EAN.
 function productCode({ code, codeType, terms: { site } }: Listing) {
   const element = site === 'UK' || site === 'DE' ? 'EAN' : 'UPC';
-  if (!code || localUseOf(code)) return { [element]: site === 'DE' ? 'Nicht zutreffend' : 'Does not apply' };
+  if (!code) return { [element]: site === 'DE' ? 'Nicht zutreffend' : 'Does not apply' };
   if (codeType === 'ISBN') return { ISBN: code };
   return { [element]: element === 'EAN' && code.length === 12 ? `0${code}` : code };
 }

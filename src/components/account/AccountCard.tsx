@@ -43,7 +43,9 @@ export function AccountCard() {
 
   function signOut() {
     const { waiting, failed } = workStatusOf(session);
-    const unsent = [...waiting, ...failed].filter(({ kind }) => kind === 'changes' || kind === 'uploads');
+    const unsent = [...waiting, ...failed].filter(({ kind }) =>
+      ['saving', 'uploads', 'changes'].includes(kind),
+    );
     if (!unsent.length) return void auth.signOut();
     showConfirm(t('settings.signOutTitle'), {
       body: t('settings.signOutBody', { list: unsent.map(counted).join(', '), email: account.email }),

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Animated, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { dismissSheet, useOverlays } from '../../hooks/overlays';
 import { useBackButton } from '../../hooks/useBackButton';
@@ -7,7 +7,7 @@ import { createForm, FormContext } from '../../hooks/useFormProblem';
 import { t } from '../../i18n';
 import { themed } from '../../theme/themed';
 import { radius, space } from '../../theme/tokens';
-import { IconButton, Row, Text } from '../kit';
+import { FormScroll, IconButton, Row, Text } from '../kit';
 
 function Sheet({ title, children }: { title: string; children: ReactNode }) {
   const styles = useStyles();
@@ -40,9 +40,9 @@ function Sheet({ title, children }: { title: string; children: ReactNode }) {
           </Text>
           <IconButton bare icon="close" label={t('common.close')} onPress={dismissSheet} />
         </Row>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <FormScroll style={styles.content}>
           <FormContext value={form}>{children}</FormContext>
-        </ScrollView>
+        </FormScroll>
       </Animated.View>
     </View>
   );

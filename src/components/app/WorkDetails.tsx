@@ -1,3 +1,4 @@
+import { sayFailure } from '../../hooks/overlays';
 import { useSession } from '../../hooks/useSession';
 import { useWorkStatus } from '../../hooks/useWorkStatus';
 import { t } from '../../i18n';
@@ -26,7 +27,11 @@ export function WorkDetails() {
     <>
       {!online && <Notice icon="cloud-offline-outline" text={t('work.offlineBody')} />}
       {trouble && <Notice tone="danger" text={t(`faults.${trouble}`)} />}
-      {setAside > 0 && <Notice tone="danger" text={t('work.setAside', { count: setAside })} />}
+      {setAside > 0 && (
+        <Notice tone="danger" text={t('work.setAside', { count: setAside })}>
+          <Button label={t('work.dismiss')} onPress={() => store.dismissSetAside().catch(sayFailure)} />
+        </Notice>
+      )}
       {failed.map((work) => (
         <Notice
           key={work.kind + work.reason}

@@ -3,7 +3,9 @@ import { useCommit } from '../../hooks/useCommit';
 import { useNavigate } from '../../hooks/useNavigate';
 import { t } from '../../i18n';
 import { removeItems } from '../../services/catalog/itemEdits';
+import { LIMITS } from '../../types/limits';
 import type { Batch } from '../../types/records';
+import { deletionWarning } from '../item/itemWords';
 import { Button, IconButton, Row, showConfirm, showMenu } from '../kit';
 import { useBulkEdits } from './useBulkEdits';
 
@@ -26,7 +28,7 @@ export function SelectionDock({ batch, views, onDone }: Props) {
   }
   const askFirst = () =>
     showConfirm(t('batches.deleteTitle', { name }), {
-      body: t('batches.staysLive'),
+      body: deletionWarning(views),
       action: t('common.delete'),
       onConfirm: erase,
     });
@@ -37,7 +39,11 @@ export function SelectionDock({ batch, views, onDone }: Props) {
         icon="trash-outline"
         label={t('common.delete')}
         whyNot={whyNot}
-        onPress={() => (views.some(({ item }) => mayBeListed(item)) ? askFirst() : erase())}
+        onPress={() =>
+          views.length > LIMITS.deletedLightly || views.some(({ item }) => mayBeListed(item))
+            ? askFirst()
+            : erase()
+        }
       />
       <Button
         grow

@@ -5,9 +5,8 @@ import { t } from '../../i18n';
 import { removeBatch } from '../../services/catalog/itemEdits';
 import { LIMITS } from '../../types/limits';
 import { SETTINGS_ID, type Batch } from '../../types/records';
+import { deletionWarning } from '../item/itemWords';
 import { Button, showChoices, showConfirm, showTextPrompt, type MenuOption } from '../kit';
-
-const TYPE_NAME_ABOVE = 20;
 
 type Named = Pick<Batch, 'id' | 'name'>;
 
@@ -58,12 +57,10 @@ export function useBatchSheets() {
   function erase({ id, name }: Named, onErased?: () => void) {
     const count = catalog.countOf(id);
     showConfirm(t('batches.deleteTitle', { name }), {
-      body:
-        t('batches.deleteBody', { count }) +
-        (catalog.itemsOf(id).some(({ item }) => item.marketListingId) ? ` ${t('batches.staysLive')}` : ''),
+      body: deletionWarning(catalog.itemsOf(id)),
       action: t('batches.delete'),
       proof:
-        count > TYPE_NAME_ABOVE
+        count > LIMITS.deletedLightly
           ? { text: name, label: t('batches.typeName'), whyNot: t('batches.typeNameFirst', { name }) }
           : undefined,
       onConfirm() {

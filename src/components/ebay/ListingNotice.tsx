@@ -30,6 +30,7 @@ export function ListingNotice({ view, result }: Props) {
           />
         )}
       </Notice>
+      {result?.status === 'published' && !!result.notice && <Notice text={result.notice} />}
       {view.unsynced && <Notice tone="warning" text={t('publish.unsynced')} />}
     </>
   );

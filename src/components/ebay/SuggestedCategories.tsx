@@ -17,7 +17,7 @@ interface Props {
 export function SuggestedCategories({ views, onApply }: Props) {
   const session = useSession();
   const query = useQuery({
-    queryKey: ['suggested categories'],
+    queryKey: ['suggested categories', views.map(({ id }) => id)],
     queryFn: () => suggestCategories(session, views),
   });
   return (

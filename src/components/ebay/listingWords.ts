@@ -31,7 +31,7 @@ export function listingIdOf({ item }: ItemView, result?: PublishResult): string 
 export function outcomeOf(view: ItemView, result?: PublishResult) {
   const id = listingIdOf(view, result);
   if (id) return { tone: 'success', label: t('publish.listed', { id }) } as const;
-  if (view.status === 'publishing' || (result?.status === 'pending' && view.status !== 'failed'))
+  if (view.status === 'publishing' || (result?.status === 'pending' && !view.item.publish))
     return { tone: 'muted', label: t('publish.pending') } as const;
   if (result?.status === 'error') return { tone: 'danger', label: t(`faults.${result.reason}`) } as const;
   if (result?.status === 'changed' || result?.status === 'not_ready')

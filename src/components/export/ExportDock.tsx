@@ -1,13 +1,13 @@
 import type { ExportPlan } from '../../domain/export/plan';
-import { sayFailure, showSheet } from '../../hooks/overlays';
+import { showSheet } from '../../hooks/overlays';
 import { useExportRun } from '../../hooks/useExportRun';
 import { useSavingCount } from '../../hooks/usePictures';
 import { useSession } from '../../hooks/useSession';
 import { t } from '../../i18n';
-import type { ExportResult } from '../../services/export/writeExport';
 
 import type { Batch } from '../../types/records';
-import { Button, ListRow, Notice, Underway } from '../kit';
+import { Button, Underway } from '../kit';
+import { ExportParts } from './ExportParts';
 
 interface Props {
   batch: Batch;
@@ -17,30 +17,15 @@ interface Props {
 export function ExportDock({ batch, plan }: Props) {
   const session = useSession();
   const saving = useSavingCount();
-  const share = ({ name, mimeType }: ExportResult['files'][number]) =>
-    session.files.shareExport(name, mimeType);
 
-  const { start, cancel, progress } = useExportRun(batch, ({ files, missingPhotos }) => {
-    if (files.length === 1 && !missingPhotos.length) return share(files[0]!);
-    showSheet(
-      t('exporting.ready', { count: files.length }),
-      <>
-        {files.map((file) => (
-          <ListRow
-            key={file.name}
-            icon="share-outline"
-            label={file.name}
-            onPress={() => share(file).catch(sayFailure)}
-          />
-        ))}
-        {missingPhotos.length > 0 && (
-          <Notice
-            tone="warning"
-            text={t('exporting.missing', { count: missingPhotos.length, list: missingPhotos.join(', ') })}
-          />
-        )}
-      </>,
-    );
+  const { start, cancel, progress } = useExportRun(batch, async (result, onShared) => {
+    const [file, further] = result.files;
+    if (further || result.missingPhotos.length)
+      showSheet(
+        t('exporting.ready', { count: result.files.length }),
+        <ExportParts {...result} onAllShared={onShared} />,
+      );
+    else await session.files.shareExport(file!.name, file!.mimeType).then(onShared);
   });
 
   if (progress === null) {

@@ -16,7 +16,7 @@ function Suggestion({ view, kind }: Props) {
   const session = useSession();
   const set = useItemEdit(view.id);
   const query = useQuery({
-    queryKey: ['suggestion', view.id, kind],
+    queryKey: ['suggestion', view.id, view.item.updatedAt, kind],
     queryFn: () => suggestText(session, view, kind),
   });
   return (

@@ -1,4 +1,4 @@
-import type { ItemView, Status } from '../../domain/itemView';
+import { mayBeListed, type ItemView, type Status } from '../../domain/itemView';
 import { formatRoundMoney } from '../../domain/money';
 import { t } from '../../i18n';
 import type { Tone } from '../../theme/palette';
@@ -20,6 +20,11 @@ export const nameOf = ({ values, item }: ItemView): string =>
 export const rangeOf = ({ lowCents, highCents, currency }: PriceHint) =>
   highCents - lowCents >= 100 &&
   `${formatRoundMoney(lowCents, currency)}–${formatRoundMoney(highCents, currency)}`;
+
+export function deletionWarning(views: readonly ItemView[]): string {
+  const gone = t('batches.deleteBody', { count: views.length });
+  return views.some(({ item }) => mayBeListed(item)) ? `${gone} ${t('batches.staysLive')}` : gone;
+}
 
 /** What stands between an item and publishing, as a sentence. */
 export function needsOf({ missing }: ItemView): string | null {

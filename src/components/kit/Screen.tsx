@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { createForm, FormContext } from '../../hooks/useFormProblem';
 import { useNavigate } from '../../hooks/useNavigate';
 import { t } from '../../i18n';
 import { themed } from '../../theme/themed';
 import { radius, space, TAB_BAR_ROOM } from '../../theme/tokens';
+import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
@@ -53,12 +53,7 @@ export function Screen({ title, subtitle, badge, tab, fixed, actions, dock, chil
             {children}
           </Stack>
         ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.gutter, styles.content, tab && styles.aboveTabs]}
-          >
-            {children}
-          </ScrollView>
+          <FormScroll style={[styles.gutter, styles.content, tab && styles.aboveTabs]}>{children}</FormScroll>
         )}
         {!!dock && (
           <Stack gap="sm" style={styles.dock}>

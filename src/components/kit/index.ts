@@ -7,6 +7,7 @@ export { showConfirm } from './Confirm';
 export { DraftField } from './DraftField';
 export { EmptyState } from './EmptyState';
 export { Field } from './Field';
+export { FormScroll } from './FormScroll';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { Row, Stack } from './layout';

@@ -32,20 +32,22 @@ export function CameraStage({ camera, heading, onRead, guide, top, onLayout, chi
   const { state } = camera;
   return (
     <PaletteContext value={PALETTES.dark}>
-      <View style={styles.stage} onLayout={onLayout}>
+      <View style={styles.stage}>
         {state !== 'paused' && <StatusBar style="light" />}
         {state === 'on' && (
-          <>
-            <CameraView
-              {...camera.viewProps}
-              style={StyleSheet.absoluteFill}
-              facing="back"
-              responsiveOrientationWhenOrientationLocked
-              barcodeScannerSettings={onRead && RETAIL_CODES}
-              onBarcodeScanned={onRead}
-            />
-            {guide}
-          </>
+          <View style={styles.upper}>
+            <View style={styles.picture} onLayout={onLayout}>
+              <CameraView
+                {...camera.viewProps}
+                style={StyleSheet.absoluteFill}
+                facing="back"
+                responsiveOrientationWhenOrientationLocked
+                barcodeScannerSettings={onRead && RETAIL_CODES}
+                onBarcodeScanned={onRead}
+              />
+              {guide}
+            </View>
+          </View>
         )}
         <SafeAreaView style={styles.controls}>
           <Row>
@@ -103,5 +105,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: PALETTES.dark.surface,
   },
-  middle: { gap: space.sm },
+  upper: { position: 'absolute', width: '100%', height: '80%', justifyContent: 'center' },
+  // The shape of the sensor: iOS crops each photo to its preview, and Android shoots beyond a narrower one.
+  picture: { width: '100%', aspectRatio: 3 / 4, overflow: 'hidden', borderRadius: radius.sheet },
+  middle: { gap: space.sm, paddingTop: space.xs },
 });

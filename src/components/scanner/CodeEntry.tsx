@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { memo, useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { parseBarcode } from '../../domain/barcode';
 import { createKeyBuffer } from '../../domain/keyBuffer';
 import { useOverlays } from '../../hooks/overlays';
 import { t } from '../../i18n';
@@ -53,7 +54,7 @@ export const CodeEntry = memo(function CodeEntry({ visible, onEnter, onHide }: P
       submit();
     },
     onBlur() {
-      if (visible) return;
+      if (visible && !parseBarcode(buffer.pending()).ok) return;
       submit();
       setBlurs(blurs + 1);
     },

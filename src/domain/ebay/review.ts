@@ -1,6 +1,7 @@
+import { omit } from 'es-toolkit';
 import type { Aspect, CategoryRules } from '../../types/ebay';
 import { LIMITS } from '../../types/limits';
-import type { Condition } from '../../types/records';
+import type { Condition, Fields } from '../../types/records';
 import type { ItemView } from '../itemView';
 import { cutToFit, fold } from '../text';
 
@@ -24,22 +25,34 @@ export function conditionIdFor({ item }: ItemView, { conditions }: CategoryRules
   );
 }
 
+/** The specifics that repeat one of the item's own fields, in the languages of our sites. */
+const ECHOES = {
+  brand: 'brand',
+  marke: 'brand',
+  model: 'model',
+  modell: 'model',
+  size: 'size',
+  grosse: 'size',
+  color: 'color',
+  colour: 'color',
+  farbe: 'color',
+  'book title': 'name',
+  buchtitel: 'name',
+} as const;
+
+/** What an edit outdates among the things filled in for eBay. The next review fills them afresh. */
+export function outdatedBy({ item, lookup }: ItemView, fields: Fields<'items'>): Fields<'items'> {
+  const isOtherProduct = fields.rejectedCode || (fields.code !== undefined && fields.code !== item.code);
+  if (lookup === 'found' && isOtherProduct) return { specifics: null, categoryId: null, categoryName: null };
+  const echoed = Object.keys(item.specifics ?? {}).filter(
+    (name) => ECHOES[fold(name) as keyof typeof ECHOES] in fields,
+  );
+  return echoed.length ? { specifics: omit(item.specifics!, echoed) } : {};
+}
+
 function knownValue({ values }: ItemView, specs: Record<string, string>, aspect: Aspect): string | undefined {
-  const { brand, model, size, color, name } = values;
-  const own = {
-    brand,
-    marke: brand,
-    model,
-    modell: model,
-    size,
-    grosse: size,
-    color,
-    colour: color,
-    farbe: color,
-    'book title': name,
-    buchtitel: name,
-  };
-  const value = [...Object.entries(own), ...Object.entries(specs)].find(
+  const own = Object.entries(ECHOES).map(([name, field]) => [name, values[field]] as const);
+  const value = [...own, ...Object.entries(specs)].find(
     ([key, text]) => text && fold(key) === fold(aspect.name),
   )?.[1];
   if (!value) return undefined;

@@ -7,6 +7,8 @@ export interface ExportOptions {
   layout: Layout;
   /** The batch's default. */
   categoryId: string | null;
+  /** The whole batch, where only part of it is exported. */
+  batch?: readonly ItemView[];
   photoLinks: boolean;
   withPhotos: boolean;
   /** Null without a media store. */
@@ -17,7 +19,7 @@ export interface ExportOptions {
 export interface Row {
   view: ItemView;
   sku: string;
-  /** Another item of this export has the same SKU. */
+  /** Another item of the batch has the same SKU. */
   skuRepeated: boolean;
   categoryId: string;
   /** Null where the destination cannot use the store's links. */

@@ -29,6 +29,13 @@ export interface ExportPlan {
   withPhotos: boolean;
 }
 
+const skuKeyOf = ({ item }: ItemView) => item.sku?.trim().toLowerCase() ?? '';
+
+function repeatedSkus(views: readonly ItemView[]): Set<string> {
+  const seen = new Set<string>();
+  return new Set(views.map(skuKeyOf).filter((sku) => sku && (seen.has(sku) || !seen.add(sku))));
+}
+
 export function planExport(
   views: readonly ItemView[],
   id: DestinationId,
@@ -44,10 +51,11 @@ export function planExport(
   const anyPhoto = views.find(({ photos }) => photos.length)?.photos[0];
   const hasLinks = !!urlFor && !!anyPhoto && !!readsLink?.(urlFor(anyPhoto.key));
 
+  const repeated = repeatedSkus(options.batch ?? views);
   let rows = (destination.sortsByLot ? sortItems(views, 'sku') : views).map((view): Row => ({
     view,
     sku: view.item.sku?.trim() ?? '',
-    skuRepeated: false,
+    skuRepeated: repeated.has(skuKeyOf(view)),
     categoryId: view.item.categoryId ?? options.categoryId ?? '',
     urlFor: hasLinks ? urlFor : null,
     photoFiles: [],
@@ -75,12 +83,6 @@ export function planExport(
   }
 
   run('skips');
-  const firstWithSku = new Map<string, Row>();
-  for (const row of rows.filter(({ sku }) => sku)) {
-    const first = firstWithSku.get(row.sku.toLowerCase());
-    if (first) first.skuRepeated = row.skuRepeated = true;
-    else firstWithSku.set(row.sku.toLowerCase(), row);
-  }
   run('blocks');
   run('warns');
 

@@ -49,9 +49,11 @@ export const work = {
   waiting: '{{list}} waiting',
   failed: '{{what}} failed',
   retryAll: 'Retry all',
+  dismiss: 'Dismiss',
   setAside_one: '{{count}} stored record could not be read and was set aside.',
   setAside_other: '{{count}} stored records could not be read and were set aside.',
   busy: {
+    saving: 'Saving photos',
     lookups: 'Looking up products',
     uploads: 'Uploading photos',
     drive: 'Copying to Drive',
@@ -60,6 +62,8 @@ export const work = {
     changes: 'Sending changes',
   },
   count: {
+    saving_one: '{{count}} new photo',
+    saving_other: '{{count}} new photos',
     lookups_one: '{{count}} lookup',
     lookups_other: '{{count}} lookups',
     uploads_one: '{{count}} upload',

@@ -18,8 +18,11 @@ export const scanner = {
   another: 'Add another',
   increase: 'Increase quantity',
   locationTitle: 'Where are these items?',
-  photosMovedBack_one: '{{count}} photo went back to this item',
-  photosMovedBack_other: '{{count}} photos went back to this item',
+  undone: {
+    moved_one: '{{count}} photo went back to the item before',
+    moved_other: '{{count}} photos went back to the item before',
+    kept: 'The photos stay, as an item with no barcode',
+  },
   denied: 'Shelfwren needs the camera to read barcodes and take photos. Allow it in your phone’s settings.',
   broken: 'The camera could not start. Close other apps that use it, then open this screen again.',
   openSettings: 'Open Settings',

@@ -1,4 +1,4 @@
-import { isUploaded } from '../../domain/photos';
+import { driveKeyOf, isUploaded } from '../../domain/photos';
 import { reasonOf } from '../../types/fault';
 import type { Job } from '../sync/worker';
 import type { Workspace } from '../workspace';
@@ -19,7 +19,7 @@ export function driveJob({ store, call, sync }: Workspace): Job {
         !!photo &&
         !changes.length &&
         isUploaded(photo) &&
-        photo.driveKey !== photo.key
+        photo.driveKey !== driveKeyOf(photo, connection.folderId)
       );
     },
     async run([id]) {

@@ -75,7 +75,8 @@ export function createPhotoIntake({ store, catalog, imaging, files, photoFiles, 
         if (!photo) return;
         let original: Pick<Photo, 'originalKey'> & Framing = photo;
         if (!photoFiles.holds({ id, key: photo.originalKey })) {
-          // On another phone, the uploaded pixels become the original.
+          // On another phone, the uploaded pixels become the original, and what was cropped off them is not here.
+          if (photo.square && !change(photo).square) throw new Fault('photo_elsewhere');
           if (!photoFiles.holds(photo))
             await photoFiles.keep(await photoFiles.download(photo), photo, 'photo');
           original = { originalKey: photo.key, turns: 0, square: false };

@@ -1,6 +1,7 @@
+import { pull } from 'es-toolkit';
 import { createStore } from 'zustand';
 import type { Barcode } from '../../domain/barcode';
-import { addQuantity } from '../../domain/changes';
+import { addQuantity, patch } from '../../domain/changes';
 import type { Edit } from '../../types/changes';
 import { freeNumber, newItems, removeItems, twinOf, type Sticky } from '../catalog/itemEdits';
 import type { Signal } from '../device/feedback';
@@ -18,13 +19,14 @@ interface Step {
   shot: boolean;
 }
 
-export type ScanRun = ReturnType<typeof createScanRun>;
+type Undone = { photos: 'moved' | 'kept'; count: number } | null;
 
 /** A run of scans and shots into one batch. The last step's item is the one that the shutter serves. */
 export function createScanRun(session: Session, batchId: string) {
   const { store, catalog, photoIntake } = session;
   const state = createStore(() => ({ current: undefined as Step | undefined, asking: false }));
   const steps: Step[] = [];
+  let undoing: Promise<Undone> | undefined;
   const show = (asking: boolean) => state.setState({ current: steps.at(-1), asking });
 
   function sticky(): Sticky {
@@ -55,7 +57,7 @@ export function createScanRun(session: Session, batchId: string) {
     try {
       await stored;
     } catch (error) {
-      steps.splice(steps.indexOf(step), 1);
+      pull(steps, [step]);
       show(false);
       signal('refused');
       throw error;
@@ -74,6 +76,34 @@ export function createScanRun(session: Session, batchId: string) {
   function liveStep(): Step | undefined {
     while (steps.length && catalog.item(steps.at(-1)!.itemId)?.item.batchId !== batchId) steps.pop();
     return steps.at(-1);
+  }
+
+  async function takeBack(step: Step): Promise<Undone> {
+    await photoIntake.idle();
+    const view = catalog.item(step.itemId);
+    if (!view) return null;
+    const before = steps.slice(0, steps.indexOf(step)).findLast(({ itemId }) => catalog.item(itemId));
+    const shots = view.photos.filter(({ id }) => !step.earlierPhotoIds.includes(id));
+    if (step.made && shots.length && !before) {
+      await store.commit([patch('items', view.id, { code: null, codeType: null })]);
+      return { photos: 'kept', count: shots.length };
+    }
+
+    const moved = before && before.itemId !== step.itemId ? shots : [];
+    // A later scan may have counted up the item that this step made.
+    const isWhole =
+      step.made && !steps.slice(steps.indexOf(step) + 1).some(({ itemId }) => itemId === step.itemId);
+    await store.commit([
+      ...(before ? movePhotos(session, moved, before.itemId) : []),
+      ...(isWhole
+        ? [...removeItems([{ ...view, photos: [] }]), ...freeNumber(session, view.item)]
+        : [addQuantity(step.itemId, -1)]),
+    ]);
+    if (before) before.shot ||= shots.length > 0;
+    pull(steps, [step]);
+    liveStep();
+    show(false);
+    return moved.length ? { photos: 'moved', count: moved.length } : null;
   }
 
   return {
@@ -110,28 +140,10 @@ export function createScanRun(session: Session, batchId: string) {
       await photoIntake.add(step.itemId, async () => (await Promise.all([takePicture(), started]))[0]);
     },
 
-    /** Takes back the last step. Photos shot since go to the item before it, or stay if there is none. */
-    async undo(): Promise<{ movedPhotos: number }> {
-      await photoIntake.idle();
+    /** Takes back the step that is current at the tap. Photos shot since go to the item before it, or stay if there is none. */
+    async undo(): Promise<Undone> {
       const step = liveStep();
-      const view = step && catalog.item(step.itemId);
-      if (!view) return { movedPhotos: 0 };
-      const before = steps.slice(0, -1).findLast(({ itemId }) => catalog.item(itemId));
-      const shots = view.photos.filter(({ id }) => !step.earlierPhotoIds.includes(id));
-      const moved = before && before.itemId !== step.itemId ? shots : [];
-      await store.commit([
-        ...(before ? movePhotos(session, moved, before.itemId) : []),
-        ...(step.made
-          ? [
-              ...removeItems([{ ...view, photos: moved.length ? [] : view.photos }]),
-              ...freeNumber(session, view.item),
-            ]
-          : [addQuantity(step.itemId, -1)]),
-      ]);
-      steps.splice(steps.indexOf(step), 1);
-      liveStep();
-      show(false);
-      return { movedPhotos: moved.length };
+      return step ? (undoing ??= takeBack(step).finally(() => (undoing = undefined))) : null;
     },
   };
 }

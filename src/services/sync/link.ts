@@ -40,7 +40,6 @@ export function openLink(network: Network, probe: () => Promise<unknown>) {
   return {
     state,
     check,
-    lost: () => set(false),
     close() {
       closed = true;
       clearTimeout(timer);

@@ -1,10 +1,10 @@
-import { isSubset, Mutex, pick } from 'es-toolkit';
+import { isSubset, Mutex } from 'es-toolkit';
 import { createStore } from 'zustand';
-import { addQuantity, applyChange, includesChange, remove } from '../../domain/changes';
+import { applyChange, checkEdit, includesChange, inverseOf } from '../../domain/changes';
 import type { Change, Edit, Ref } from '../../types/changes';
 import { Fault, type FaultReason } from '../../types/fault';
 import type { Product } from '../../types/product';
-import { COLLECTIONS, OWNER_FIELDS, type Collection, type Doc, type Stored } from '../../types/records';
+import { COLLECTIONS, type Collection, type Doc, type Stored } from '../../types/records';
 import type { Cursor, RawRecord } from './backend';
 import type { RecordDisk } from './recordDisk';
 
@@ -23,23 +23,6 @@ export interface Receipt {
   undo(): Promise<void>;
 }
 
-function check(edit: Edit): void {
-  if (!('fields' in edit)) return;
-  const schema = OWNER_FIELDS[edit.collection];
-  const shape: Record<string, { safeParse(value: unknown): { success: boolean } }> = schema.shape;
-  const names = [...Object.keys(edit.fields), ...(edit.op === 'create' ? Object.keys(shape) : [])];
-  const bad = names.find((name) => !shape[name]?.safeParse(edit.fields[name]).success);
-  if (bad || Object.values(edit.fields).includes(undefined))
-    throw new Fault('invalid', `${edit.collection}.${bad}`);
-}
-
-function inverseOf(edit: Edit, before: Doc | undefined): Edit[] {
-  if (!before) return [remove(edit.collection, edit.id)];
-  if (edit.op === 'add') return [addQuantity(edit.id, -edit.amount)];
-  if (!('fields' in edit) || before.deleted) return [];
-  return [{ ...edit, op: 'patch', fields: pick(before, Object.keys(edit.fields)) }];
-}
-
 /** The phone's copy of one account's records, and the queue of changes that the server has yet to confirm. */
 export class LocalStore {
   readonly state = createStore(() => ({ loaded: false, unsent: 0, parked: [] as Entry[], setAside: 0 }));
@@ -52,7 +35,7 @@ export class LocalStore {
   private readonly tentative = new Set<Change>();
   private readonly listeners = new Set<(entries: Entry[]) => void>();
   private readonly writing = new Mutex();
-  private unreadableChanges = 0;
+  private unreadableChanges: string[] = [];
   private seq = 0;
   private clock = 0;
 
@@ -104,7 +87,7 @@ export class LocalStore {
   /** Shows the edits at once and resolves when they are stored. If they cannot be, they are taken back. */
   async commit(edits: Edit[]): Promise<Receipt> {
     if (!this.state.getState().loaded) await new Promise<void>((resolve) => this.whenLoaded(resolve));
-    edits.forEach(check);
+    edits.forEach(checkEdit);
     const changes: Change[] = [];
     const inverse: Edit[] = [];
     for (const edit of edits) {
@@ -165,6 +148,12 @@ export class LocalStore {
 
   unreadableRefs(): Ref[] {
     return [...this.unreadable];
+  }
+
+  /** An unreadable record is fetched again, but an unreadable change can only be reported and let go. */
+  async dismissSetAside(): Promise<void> {
+    await this.inTurn(() => this.disk.dropKeys(this.unreadableChanges.splice(0)));
+    this.announce([]);
   }
 
   /** Stores the server's copies, and only then drops the changes that they include. */
@@ -272,7 +261,7 @@ export class LocalStore {
     this.state.setState({
       unsent: this.queued.size,
       parked: [...parked],
-      setAside: this.unreadable.size + this.unreadableChanges,
+      setAside: this.unreadable.size + this.unreadableChanges.length,
     });
     if (entries.length) this.listeners.forEach((listener) => listener(entries));
   }

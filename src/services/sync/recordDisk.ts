@@ -25,7 +25,7 @@ export function openRecordDisk(shelf: Shelf) {
     async load() {
       const records: HeldRecord[] = [];
       const changes: Change[] = [];
-      let unreadableChanges = 0;
+      const unreadableChanges: string[] = [];
       const keys = (await shelf.keys()).filter((key) => /^(record|change)\//.test(key));
       for (const some of chunk(keys, KEYS_PER_READ)) {
         const values = await shelf.read(some);
@@ -34,7 +34,7 @@ export function openRecordDisk(shelf: Shelf) {
           if (kind === 'change') {
             const { data } = changeSchema.safeParse(values[index]);
             if (data) changes.push(data);
-            else unreadableChanges += 1;
+            else unreadableChanges.push(key);
           } else if (COLLECTIONS.includes(collection)) {
             records.push({ collection, id, doc: readDoc(collection, values[index]) });
           }
@@ -64,6 +64,7 @@ export function openRecordDisk(shelf: Shelf) {
 
     saveChanges: (changes: Change[]) => shelf.write(changes.map((change) => [changeKey(change), change])),
     dropChanges: (changes: Change[]) => shelf.erase(changes.map(changeKey)),
+    dropKeys: shelf.erase,
     saveCursor: (cursor: Cursor) => shelf.write([['cursor', cursor]]),
   };
 }

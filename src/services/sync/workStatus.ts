@@ -5,7 +5,7 @@ import type { Session } from '../session';
 const KINDS = ['lookups', 'uploads', 'publishing', 'drive', 'mediaCleanup'] as const;
 
 export interface Work {
-  kind: (typeof KINDS)[number] | 'changes';
+  kind: (typeof KINDS)[number] | 'changes' | 'saving';
   count: number;
 }
 
@@ -18,7 +18,7 @@ function byReason(kind: Work['kind'], reasons: FaultReason[]) {
 }
 
 /** What is waiting and what has failed, across sync and every worker. */
-export function workStatusOf({ store, link, sync, workers }: Session) {
+export function workStatusOf({ store, link, sync, workers, photoIntake }: Session) {
   const { unsent, parked, setAside } = store.state.getState();
   const jobs = KINDS.map((kind) => {
     const { waiting, done, troubles } = workers[kind].state.getState();
@@ -29,6 +29,12 @@ export function workStatusOf({ store, link, sync, workers }: Session) {
     ...sync.state.getState(),
     setAside,
     waiting: [
+      {
+        kind: 'saving' as const,
+        count: photoIntake.state.getState().saving.length,
+        done: 0,
+        reason: undefined,
+      },
       ...jobs.map(({ troubles, ...job }) => ({
         ...job,
         reason: troubles.find(({ gaveUp }) => !gaveUp)?.reason,

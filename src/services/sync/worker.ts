@@ -38,8 +38,6 @@ export interface Trouble {
   gaveUp: boolean;
 }
 
-export type Worker = ReturnType<typeof createWorker>;
-
 export function createWorker(store: LocalStore, link: Link, job: Job) {
   const state = createStore(() => ({ waiting: 0, done: 0, troubles: new Map<string, Trouble>() }));
   const tasks = new Map<string, Task>();

@@ -1,6 +1,5 @@
-import { localUseOf } from '../../barcode';
+import { conditionLineOf, productCodeOf } from '../../buyerFacts';
 import { EBAY_SITES } from '../../ebay/sites';
-import { CONDITION_NAMES } from '../../itemValues';
 import { mayBeListed } from '../../itemView';
 import { textToHtml } from '../../text';
 import {
@@ -22,21 +21,17 @@ import { as, text } from '../fields';
 /** Twelve of these, with their bars, fit eBay's 2,048 characters. */
 const LINK_LENGTH = 169;
 
-// A shop's own code, or one that found the wrong product, would mislead buyers.
-const productCodeOf = ({ view: { item, lookup } }: Row) =>
-  item.code && lookup !== 'rejected' && !localUseOf(item.code) ? item.code : '';
-
 /** The template knows only NEW and USED. */
 const needsSaying = ({ view: { item } }: Row) =>
   item.condition === 'open_box' || item.condition === 'for_parts';
 
 function description(row: Row): string {
   const { item, values } = row.view;
-  const code = productCodeOf(row);
+  const code = productCodeOf(row.view);
   return textToHtml(
     [
       values.description.trim() || values.title,
-      needsSaying(row) && `Condition: ${CONDITION_NAMES[item.condition]}`,
+      needsSaying(row) && conditionLineOf(row.view),
       code && code.length !== 12 && `${item.codeType === 'ISBN' ? 'ISBN' : 'EAN'}: ${code}`,
     ]
       .filter(Boolean)
@@ -75,7 +70,7 @@ export function ebayDrafts({ site }: ExportOptions): Destination {
       typed[0],
       as('Category ID', 'categoryId'),
       typed[1],
-      text('UPC', (row) => (productCodeOf(row).length === 12 ? productCodeOf(row) : null)),
+      text('UPC', (row) => (productCodeOf(row.view)?.length === 12 ? productCodeOf(row.view) : null)),
       as('Price', 'price'),
       as('Quantity', 'quantity'),
       as('Item photo URL', 'photoUrls'),

@@ -1,3 +1,4 @@
+import { conditionLineOf, productCodeOf } from '../../buyerFacts';
 import { EBAY_SITES } from '../../ebay/sites';
 import { fold, textToHtml } from '../../text';
 import {
@@ -20,6 +21,15 @@ function handleOf({ view }: Row): string {
   return [...words.slice(0, 8), view.id.slice(-12).toLowerCase()].join('-');
 }
 
+// Shopify has no column for the condition, and its buyers assume new.
+function description({ view }: Row): string {
+  return textToHtml(
+    [view.values.description, view.item.condition !== 'new' && conditionLineOf(view)]
+      .filter(Boolean)
+      .join('\n\n'),
+  );
+}
+
 export function shopify({ site }: ExportOptions): Destination {
   const [title, vendor, sku] = [as('Title', 'title'), as('Vendor', 'brand'), as('SKU', 'sku')];
   return {
@@ -27,11 +37,11 @@ export function shopify({ site }: ExportOptions): Destination {
     columns: [
       title,
       text('URL handle', handleOf),
-      text('Description', ({ view }) => textToHtml(view.values.description)),
+      text('Description', description),
       vendor,
       text('Status', () => 'draft'),
       sku,
-      as('Barcode', 'code'),
+      text('Barcode', ({ view }) => productCodeOf(view)),
       as('Price', 'price'),
       text('Inventory tracker', () => 'shopify'),
       as('Inventory quantity', 'quantity'),
