@@ -6,10 +6,10 @@ import { TextField } from '../kit';
 
 const short = { limit: LIMITS.attribute };
 const FIELDS = {
-  title: { limit: LIMITS.title, counted: true },
+  title: { limit: LIMITS.title, counted: true, wraps: true },
   description: { limit: LIMITS.description, counted: true, multiline: true },
   notes: { limit: LIMITS.notes, multiline: true },
-  name: { limit: LIMITS.name },
+  name: { limit: LIMITS.name, wraps: true },
   sku: { limit: LIMITS.sku, autoCorrect: false },
   location: { limit: LIMITS.label },
   consignor: { limit: LIMITS.label },

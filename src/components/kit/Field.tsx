@@ -51,7 +51,11 @@ export function Field({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, input.multiline && styles.tall, style]}
+          style={[
+            styles.input,
+            input.multiline && [styles.wrapping, !input.numberOfLines && styles.tall],
+            style,
+          ]}
         />
         {after}
       </View>
@@ -86,5 +90,6 @@ const useStyles = themed((palette) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  tall: { minHeight: 104, maxHeight: 220, paddingVertical: space.md, textAlignVertical: 'top' },
+  tall: { minHeight: 104, maxHeight: 220 },
+  wrapping: { paddingVertical: space.md, textAlignVertical: 'top' },
 }));

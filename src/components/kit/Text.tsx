@@ -22,7 +22,7 @@ export function Text({ kind = 'body', tone, grow, centred, style, ...props }: Pr
 
 const styles = StyleSheet.create({
   ...type,
-  grow: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  grow: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   centred: { textAlign: 'center' },
 });

@@ -83,7 +83,7 @@ export function HintPanel({ view, onUse }: Props) {
           </Text>
         </>
       ) : (
-        <Text kind="small">{t('prices.none', { currency })}</Text>
+        lookup !== 'pending' && <Text kind="small">{t('prices.none', { currency })}</Text>
       )}
       <Row wrap gap="lg" style={{ rowGap: 0 }}>
         {!!product?.quotes.length && (

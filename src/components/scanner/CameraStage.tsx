@@ -108,5 +108,5 @@ const styles = StyleSheet.create({
   upper: { position: 'absolute', width: '100%', height: '80%', justifyContent: 'center' },
   // The shape of the sensor: iOS crops each photo to its preview, and Android shoots beyond a narrower one.
   picture: { width: '100%', aspectRatio: 3 / 4, overflow: 'hidden', borderRadius: radius.sheet },
-  middle: { gap: space.sm, paddingTop: space.xs },
+  middle: { gap: space.sm, paddingTop: space.gutter },
 });
