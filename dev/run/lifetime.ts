@@ -19,7 +19,7 @@ export function launch(command: string, args: string[], options: SpawnOptions = 
 
 export async function runToEnd(command: string, args: string[], options?: SpawnOptions): Promise<void> {
   const [code] = await once(launch(command, args, options), 'exit');
-  if (code !== 0) throw new Error(`${command} ${args[0] ?? ''} failed.`);
+  if (code !== 0) throw new Error(`${command} failed.`);
 }
 
 async function stop(exitCode: number): Promise<void> {

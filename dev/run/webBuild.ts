@@ -8,10 +8,10 @@ const folderOf = (project: string, { addresses }: Stack) =>
   join(ROOT, project, 'dist', String(addresses.ports.app));
 
 /** Makes the optimised browser build of the entry in `project`. */
-export function buildForWeb(project: string, stack: Stack): Promise<void> {
+export function buildForWeb(project: string, stack: Stack, ...flags: string[]): Promise<void> {
   return runToEnd(
     'expo',
-    ['export', '--platform', 'web', '--output-dir', folderOf(project, stack), project],
+    ['export', ...flags, '--platform', 'web', '--output-dir', folderOf(project, stack), project],
     { stdio: ['ignore', 'ignore', 'inherit'] },
   );
 }

@@ -40,7 +40,8 @@ test('the editor keeps what is typed, reads prices exactly, and never guesses an
   await phone.fill({ Price: '12,50', Notes: 'Wobbles' });
   await expect(phone.field('Price')).toHaveValue('12.50');
 
-  await phone.field('Price').selectText();
+  await phone.fill({ Price: '' });
+  await phone.field('Price').click();
   await phone.page.keyboard.type('1,299', { delay: 50 });
   await phone.tapDisabled('Save', 'Thousands or decimals?');
   await phone.tap('Back', 'Leave');

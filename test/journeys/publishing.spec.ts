@@ -77,7 +77,7 @@ test('ebay bulk publishing can be stopped, gives each item its result, and goes 
   }));
   const [phone, seller] = [await start(items), unique()];
   await inSettings(phone, () => phone.connect('Connect eBay', seller));
-  await addFault({ match: `api.dll.*${seller}`, delayMs: 3000, times: 4 });
+  await addFault({ match: `api.dll.*${seller}`, delayMs: 6000, times: 4 });
   await phone.tap('Publish 6');
   await phone.fill({ 'Ship-from postal code': '97201' });
   await phone.see(/6 ready/i);

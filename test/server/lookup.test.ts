@@ -1,10 +1,13 @@
 import { range } from 'es-toolkit';
+import * as logger from 'firebase-functions/logger';
 import { sampleSources } from '../../dev/samples/sourceReplies';
 import { improveText } from '../../functions/src/ai/improveText';
 import { lookUpCodes } from '../../functions/src/lookup/lookUpCodes';
 import { db } from '../../functions/src/platform/firebase';
 import { withCheckDigit } from '../../src/domain/barcode';
 import { addFault, addresses, newCode, requestsLike, unique } from '../support/standIns';
+
+jest.mock('firebase-functions/logger');
 
 const settings = { ...process.env };
 let code, uid;
@@ -88,6 +91,9 @@ describe('lookupCode', () => {
       { status: 'retry', reason: 'source_failed', retryAfterMs: 0 },
       [],
     ]);
+    expect(logger.warn).toHaveBeenLastCalledWith(
+      expect.stringMatching(/^Source "Sample price feed-\w+" failed: the reply is [\w ]+$/),
+    );
   });
 
   test('uses the source that answered, and leaves one that said 429 alone for its Retry-After', async () => {

@@ -34,6 +34,7 @@ export function createFakeCamera(file: string, width = 540, height = 720) {
     launchOptions: {
       executablePath: findChromium(),
       args: [
+        '--disable-gpu',
         '--use-fake-device-for-media-stream',
         `--use-file-for-fake-video-capture=${file}`,
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
