@@ -1,4 +1,3 @@
-import { PAGE_SIZE } from '../../src/services/sync/backend';
 import { Fault } from '../../src/types/fault';
 
 const copy = (value) => JSON.parse(JSON.stringify(value));
@@ -21,12 +20,12 @@ export function createMemoryServer(records = {}, user = { rev: 0, changed: {} })
         watchers.add(onChange);
         return () => watchers.delete(onChange);
       },
-      async readPage(collection, after) {
+      async readPage(collection, after, size) {
         await travel();
         const page = all(collection)
           .filter(({ rev, id }) => rev > after.rev || (rev === after.rev && after.id && id > after.id))
           .sort((a, b) => a.rev - b.rev || (a.id < b.id ? -1 : 1))
-          .slice(0, PAGE_SIZE)
+          .slice(0, size)
           .map((doc) => ({ collection, id: doc.id, raw: copy(doc) }));
         return travel().then(() => page);
       },

@@ -1,6 +1,6 @@
 import type { DestinationId } from '../../types/export';
-import { sortItems } from '../itemQuery';
 import type { ItemView } from '../itemView';
+import { naturalKey, sortByText } from '../text';
 import { warns } from './checks';
 import type { Cell, Check, Destination, ExportOptions, Row } from './destination';
 import { ebayDrafts } from './destinations/ebayDrafts';
@@ -52,7 +52,7 @@ export function planExport(
   const hasLinks = !!urlFor && !!anyPhoto && !!readsLink?.(urlFor(anyPhoto.key));
 
   const repeated = repeatedSkus(options.batch ?? views);
-  let rows = (destination.sortsByLot ? sortItems(views, 'sku') : views).map((view): Row => ({
+  let rows = views.map((view): Row => ({
     view,
     sku: view.item.sku?.trim() ?? '',
     skuRepeated: repeated.has(skuKeyOf(view)),
@@ -85,6 +85,7 @@ export function planExport(
   run('skips');
   run('blocks');
   run('warns');
+  if (destination.sortsByLot) rows = sortByText(rows, ({ sku }) => naturalKey(sku));
 
   const nameFor = createPhotoNamer();
   if (withPhotos) for (const row of rows) row.photoFiles = nameFor(row.view.item, row.view.photos.length);

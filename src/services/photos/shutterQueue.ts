@@ -21,10 +21,10 @@ export function createShutterQueue() {
   async function add(take: Take): Promise<Picture> {
     state.setState(({ asked }) => ({ asked: asked + 1 }));
     const picture = await inTurn(take).catch(() => {});
-    state.setState(({ settled }) => ({ settled: settled + 1 }));
-    if (!picture) throw new Fault('camera_failed');
     for (let seen = 0; seen !== state.getState().asked; await delay(BURST_GAP_MS))
       seen = state.getState().asked;
+    state.setState(({ settled }) => ({ settled: settled + 1 }));
+    if (!picture) throw new Fault('camera_failed');
     return picture;
   }
 

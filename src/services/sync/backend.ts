@@ -2,8 +2,6 @@ import { z } from 'zod';
 import type { Ref } from '../../types/changes';
 import type { Collection, Doc, Head } from '../../types/records';
 
-export const PAGE_SIZE = 300;
-
 const placeSchema = z.object({ rev: z.int(), id: z.string().optional() });
 export type Place = z.infer<typeof placeSchema>;
 
@@ -27,7 +25,7 @@ export interface Backend {
   readHead(): Promise<Head>;
   watchHead(onChange: (head: Head) => void): () => void;
   /** The next records by revision, then id. */
-  readPage(collection: Collection, after: Place): Promise<RawRecord[]>;
+  readPage(collection: Collection, after: Place, size: number): Promise<RawRecord[]>;
   /**
    * In one transaction: reads those of `refs` that exist, then the counter; stores what `plan` returns and
    * raises the counter by one.

@@ -1,20 +1,22 @@
 import { applyChange, readDoc } from '../../domain/changes';
 import { Fault, reasonOf } from '../../types/fault';
 import { COLLECTIONS, type Head } from '../../types/records';
-import { PAGE_SIZE, type Backend, type RawRecord, type Write } from './backend';
+import type { Backend, RawRecord, Write } from './backend';
 import type { Entry, LocalStore } from './localStore';
 import { keyOf } from './recordDisk';
 
 export const GROUP_SIZE = 50;
+/** Pages start small enough for a poor signal, and grow while they come quickly. */
+const PAGE = { first: 150, largest: 1200, quickMs: 3000 };
 
 /** Brings the phone up to `head`. Records are stored before the cursor that passes them. */
 export async function pull(store: LocalStore, backend: Backend, head: Head): Promise<void> {
   const { rev } = store.cursor;
   if (head.rev <= rev) return;
   for (const collection of COLLECTIONS.filter((name) => (head.changed[name] ?? 0) > rev)) {
-    let page: RawRecord[];
-    do {
-      page = await backend.readPage(collection, store.cursor.places[collection] ?? { rev });
+    for (let size = PAGE.first; ;) {
+      const askedAt = Date.now();
+      const page = await backend.readPage(collection, store.cursor.places[collection] ?? { rev }, size);
       await store.accept(page);
       const last = page.at(-1);
       if (last)
@@ -22,14 +24,16 @@ export async function pull(store: LocalStore, backend: Backend, head: Head): Pro
           rev,
           places: { ...store.cursor.places, [collection]: { rev: Number(last.raw.rev), id: last.id } },
         });
-    } while (page.length === PAGE_SIZE);
+      if (page.length < size) break;
+      if (Date.now() - askedAt < PAGE.quickMs) size = Math.min(size * 2, PAGE.largest);
+    }
   }
   await store.moveCursor({ rev: head.rev, places: {} });
 }
 
 /** Fetches again the records that the phone could not read. */
 export async function repair(store: LocalStore, backend: Backend): Promise<void> {
-  const refs = store.unreadableRefs().slice(0, PAGE_SIZE);
+  const refs = store.unreadableRefs().slice(0, PAGE.first);
   if (!refs.length) return;
   let found: RawRecord[] = [];
   await backend.transact(refs, (_, records) => {

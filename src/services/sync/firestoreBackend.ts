@@ -17,7 +17,7 @@ import {
 import type { Ref } from '../../types/changes';
 import { Fault, type FaultReason } from '../../types/fault';
 import { headSchema, writableFields } from '../../types/records';
-import { PAGE_SIZE, type Backend } from './backend';
+import type { Backend } from './backend';
 
 const HEAD_TIMEOUT_MS = 8000;
 const TIMEOUT_MS = 60_000;
@@ -70,11 +70,11 @@ export function createFirestoreBackend(app: FirebaseApp, uid: string): Backend {
       return () => stop();
     },
 
-    readPage: (name, { rev, id }) =>
+    readPage: (name, { rev, id }, size) =>
       guarded(async () => {
         const after = id ? startAfter(rev, id) : startAfter(rev);
         const page = await getDocs(
-          query(collection(headDoc, name), orderBy('rev'), orderBy(documentId()), after, limit(PAGE_SIZE)),
+          query(collection(headDoc, name), orderBy('rev'), orderBy(documentId()), after, limit(size)),
         );
         return page.docs.map((snapshot) => ({ collection: name, id: snapshot.id, raw: snapshot.data() }));
       }),
