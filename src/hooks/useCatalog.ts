@@ -1,11 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { throttle } from 'es-toolkit';
 import { useEffect, useMemo, useReducer, useSyncExternalStore } from 'react';
+import { createStore } from 'zustand';
 import type { Catalog } from '../services/catalog/catalog';
 import type { Collection } from '../types/records';
 import { useSession } from './useSession';
 
 const REDRAW_MS = 250;
+const hurry = createStore(() => ({}));
+
+/** Ends the wait of every paced screen. The seller's next tap must act on what their last one changed. */
+export const redrawNow = () => hurry.setState({});
 
 /** Follows every change. `select` must be cheap, and return a value that the catalog keeps. */
 export function useCatalog<T>(select: (catalog: Catalog) => T): T {
@@ -27,7 +32,11 @@ export function useRedraws(
   useEffect(() => {
     if (!active) return;
     const paced = throttle(() => redraw(), REDRAW_MS);
-    const stops = [paced.cancel, ...sources.map((source) => source.subscribe(paced))];
+    const stops = [
+      paced.cancel,
+      hurry.subscribe(paced.flush),
+      ...sources.map((source) => source.subscribe(paced)),
+    ];
     // Something may have changed between the render and this subscription.
     redraw();
     return () => stops.forEach((stop) => stop());

@@ -145,6 +145,45 @@ test('with no media store or eBay set up, the app says why nothing uploads and h
   see(/no photo store/);
 });
 
+test('an untitled lot is filled in from its finding, and is not marked as exported until its file is shared', async () => {
+  services.files.read = () => Promise.reject(new Error('unreadable'));
+  await open((phone) => phone.shoot('front'));
+  await tap('Shelf', 'Export', '1 has no title', 'Fill them in one by one');
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Oak\nchair');
+  await tap('Next item', 'Done', 'Include photo files', 'Export 1 item');
+  see(/1 photo .* is not in the ZIP/);
+  await wait(3);
+  expect(services.server.live('items')).toMatchObject([{ title: 'Oak chair', exportedAt: null }]);
+  await tap(/\.zip$/);
+  await wait(3);
+  expect(services.server.live('items')).toMatchObject([{ exportedAt: expect.any(Number) }]);
+});
+
+test('an export tapped straight after a bulk edit holds that edit', async () => {
+  await open(withPhotos);
+  await tap(
+    'Shelf',
+    'Export',
+    'Columns',
+    'Lot sheet',
+    'Done',
+    '1 has no SKU or lot number',
+    'Number these items',
+  );
+  fireEvent.changeText(screen.getByLabelText('Prefix'), 'LOT-');
+  // A change from another phone has just used up the screen's redraw.
+  await act(async () => {
+    const other = await launch(createFakeServices(services.server));
+    await other.run
+      .next()
+      .then(other.sync.flush)
+      .then(() => pass(0));
+  });
+  fireEvent.press(screen.getByLabelText('Apply'));
+  await tap(/^Export \d item/);
+  expect(String([...services.files.exports.values()])).toContain('LOT-1');
+});
+
 test('full storage is said at once on the scanner', async () => {
   await open();
   await tap('Shelf', 'Scan');

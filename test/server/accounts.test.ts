@@ -1,5 +1,6 @@
 import { countBy, range } from 'es-toolkit';
 import { createUserWithEmailAndPassword, getAuth } from 'firebase/auth';
+import { setLogLevel } from 'firebase/firestore/lite';
 import { addBatch } from '../../dev/samples/records';
 import * as functions from '../../functions/src';
 import { eraseAccount } from '../../functions/src/auth/accounts';
@@ -9,6 +10,7 @@ import { CALLS } from '../../src/types/calls';
 import { closeClients, connect, newClient, newSeller, reasonOf } from '../support/nodeClient';
 import { codeMailedTo, mailTo, newEmail, unique } from '../support/standIns';
 
+setLogLevel('error');
 afterAll(closeClients);
 
 const codeDoc = (email) => db.doc(`signInCodes/${sha256(email)}`);

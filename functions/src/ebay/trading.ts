@@ -85,7 +85,7 @@ function parcel({ weightGrams: grams, terms: { site } }: Listing) {
 }
 
 /** Elements are in the schema's order, and none is sent empty. */
-export function listingXml(listing: Listing, pictureUrls: string[], retryKey: string): string {
+function listingXml(listing: Listing, pictureUrls: string[], retryKey: string): string {
   const { terms, specifics } = listing;
   const site = EBAY_SITES[terms.site];
   const Item = {
@@ -145,7 +145,7 @@ function explain(error: TradingError): ListingError {
   };
 }
 
-export function readOutcome(xml: string): Outcome {
+function readOutcome(xml: string): Outcome {
   const reply =
     XMLValidator.validate(xml) === true &&
     replySchema.safeParse(parser.parse(xml)).data?.AddFixedPriceItemResponse;

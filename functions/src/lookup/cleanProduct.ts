@@ -7,7 +7,7 @@ import { cutToFit, dropUnprintable, squeeze } from '../../../src/domain/text';
 import { LIMITS } from '../../../src/types/limits';
 import type { Product, Quote } from '../../../src/types/product';
 
-export const MOST = { specs: 40, images: 8, quotes: 100 };
+const MOST = { specs: 40, images: 8, quotes: 100 };
 
 type Loose = Record<string, unknown>;
 
