@@ -7,9 +7,16 @@ import { useLoaded, useSession } from './useSession';
 export function useBatchSummaries(): BatchSummary[] | null {
   const { preferences } = useSession();
   const catalog = useWholeCatalog();
-  const summaries = useLoaded() ? catalog.summaries() : preferences.getState().summaries;
+  const loaded = useLoaded();
+  const summaries = loaded ? catalog.summaries() : preferences.getState().summaries;
   useEffect(() => {
-    if (summaries !== preferences.getState().summaries) preferences.setState({ summaries });
-  }, [preferences, summaries]);
+    if (!loaded) return;
+    const kept = preferences.getState();
+    if (summaries !== kept.summaries || kept.summariesBehind)
+      preferences.setState({ summaries, summariesBehind: false });
+    return catalog.changes.subscribe(
+      () => preferences.getState().summariesBehind || preferences.setState({ summariesBehind: true }),
+    );
+  });
   return summaries;
 }

@@ -184,6 +184,20 @@ test('an export tapped straight after a bulk edit holds that edit', async () => 
   expect(String([...services.files.exports.values()])).toContain('LOT-1');
 });
 
+test('after a restart from the scanner, Batches shows no outdated count while the records load', async () => {
+  await open();
+  await tap('Shelf', 'Scan', 'Next item');
+  screen.unmount();
+  const { getAllKeys } = services.storage;
+  services.storage.getAllKeys = () => new Promise((resolve) => setTimeout(resolve, 5000)).then(getAllKeys);
+  render(<App services={services} />);
+  for (let turn = 0; turn < 3; turn += 1) await wait();
+  see('Shelf');
+  expect(screen.queryByText(/^0 items/)).toBeNull();
+  await wait(6);
+  see(/^1 item/);
+});
+
 test('full storage is said at once on the scanner', async () => {
   await open();
   await tap('Shelf', 'Scan');

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { BatchSummary } from '../../domain/batchSummary';
 import { formatRoundMoney } from '../../domain/money';
 import { useNavigate } from '../../hooks/useNavigate';
+import { useLoaded, usePreference } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { ago, dotted } from '../../i18n/phrases';
 import { usePalette } from '../../theme/palette';
@@ -28,6 +29,8 @@ interface Props {
 
 export const BatchCard = memo(function BatchCard({ summary }: Props) {
   const { id, name, count, changedAt, exportedAt, statuses, unpriced, totals, covers } = summary;
+  const [behind] = usePreference('summariesBehind');
+  const counted = useLoaded() || !behind;
   const palette = usePalette();
   const navigation = useNavigate();
   const sheets = useBatchSheets();
@@ -42,7 +45,9 @@ export const BatchCard = memo(function BatchCard({ summary }: Props) {
             <Text kind="heading" numberOfLines={2}>
               {name}
             </Text>
-            <Text kind="code">{dotted(t('common.items', { count }), ago(changedAt))}</Text>
+            <Text kind="code">
+              {counted ? dotted(t('common.items', { count }), ago(changedAt)) : t('common.loading')}
+            </Text>
           </View>
           {covers.length > 0 && (
             <Row gap="xs">
@@ -51,7 +56,7 @@ export const BatchCard = memo(function BatchCard({ summary }: Props) {
               ))}
             </Row>
           )}
-          {count > 0 && (
+          {counted && count > 0 && (
             <>
               <View style={styles.bar}>
                 {FURTHEST_FIRST.filter((status) => statuses[status]).map((status) => (

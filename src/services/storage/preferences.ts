@@ -35,6 +35,8 @@ export const accountPreferencesSchema = z.object({
   pickingFor: z.string().nullable().catch(null),
   /** What Batches last showed. It stands in while the records load. */
   summaries: z.custom<BatchSummary[]>(Array.isArray).nullable().catch(null),
+  /** Something has changed since, so their counts must not be shown. */
+  summariesBehind: z.boolean().catch(true),
 });
 export type AccountPreferences = z.infer<typeof accountPreferencesSchema>;
 
